@@ -1,0 +1,84 @@
+/* Generated from packages/theme by `npm run generate:theme`. Do not edit. */
+:root {
+  color-scheme: light dark;
+  --color-background: #FAF8F4;
+  --color-surface: #FFFFFF;
+  --color-surface-muted: #F1EEE7;
+  --color-border: #E4DFD5;
+  --color-outline: #878C99;
+  --color-text: #1D2433;
+  --color-text-muted: #5B6272;
+  --color-primary: #27406E;
+  --color-on-primary: #FFFFFF;
+  --color-primary-container: #E3EAF7;
+  --color-accent: #F5B759;
+  --color-on-accent: #2B1D05;
+  --color-accent-container: #FDF0D5;
+  --color-on-accent-container: #6B4400;
+  --color-success: #1F6B4E;
+  --color-success-container: #DDF0E6;
+  --color-danger: #B3261E;
+  --color-on-danger: #FFFFFF;
+  --color-danger-container: #FBE6E3;
+  --color-inverse-surface: #1D2433;
+  --color-on-inverse-surface: #F1EFE9;
+  --color-inverse-primary: #FAD79B;
+  --color-scrim: rgba(15, 20, 32, 0.62);
+  --color-shadow: rgba(29, 36, 51, 0.22);
+  --color-transparent: transparent;
+  --sky-top: #16264A;
+  --sky-upper: #39487F;
+  --sky-lower: #A9748A;
+  --sky-horizon: #F5B759;
+  --sky-sun: #FFE7B3;
+  --sky-hill-far: #4B4675;
+  --sky-hill-middle: #2C3562;
+  --sky-hill-near: #18254A;
+  --sky-paper: #FAF8F4;
+  --sky-paper-fold: #D9D0BE;
+  --sky-text: #FFFFFF;
+  --sky-text-accent: #FAD79B;
+  --space-xs: 4px;
+  --space-sm: 8px;
+  --space-md: 12px;
+  --space-lg: 18px;
+  --space-xl: 24px;
+  --space-xxl: 32px;
+  --radius-sm: 10px;
+  --radius-md: 16px;
+  --radius-lg: 22px;
+  --radius-xl: 30px;
+  --radius-pill: 999px;
+  --duration-fast: 120ms;
+  --duration-normal: 220ms;
+  --duration-slow: 320ms;
+}
+@media screen and (prefers-color-scheme: dark) {
+  :root {
+    --color-background: #0F1420;
+    --color-surface: #181F2F;
+    --color-surface-muted: #212A3D;
+    --color-border: #2C364C;
+    --color-outline: #6F7A93;
+    --color-text: #F1EFE9;
+    --color-text-muted: #A6AEC0;
+    --color-primary: #A9C1F5;
+    --color-on-primary: #10203F;
+    --color-primary-container: #24345A;
+    --color-accent: #F5B759;
+    --color-on-accent: #2B1D05;
+    --color-accent-container: #3D2E10;
+    --color-on-accent-container: #FAD79B;
+    --color-success: #7FD3AE;
+    --color-success-container: #15352A;
+    --color-danger: #FFB4AB;
+    --color-on-danger: #44201C;
+    --color-danger-container: #44201C;
+    --color-inverse-surface: #F1EFE9;
+    --color-on-inverse-surface: #1D2433;
+    --color-inverse-primary: #27406E;
+    --color-scrim: rgba(4, 7, 14, 0.72);
+    --color-shadow: rgba(0, 0, 0, 0.5);
+    --color-transparent: transparent;
+  }
+}
