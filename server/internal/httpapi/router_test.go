@@ -1,0 +1,49 @@
+package httpapi_test
+
+import (
+	"net/http"
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/require"
+
+	"yearpost.app/server/api"
+	"yearpost.app/server/testkit"
+)
+
+func TestHealthCheckAnswers(t *testing.T) {
+	t.Parallel()
+	server := testkit.NewServer(t)
+
+	response := server.NewClient().Get("/healthz")
+
+	require.Equal(t, http.StatusOK, response.Status)
+}
+
+func TestErrorIsAProblemDocument(t *testing.T) {
+	t.Parallel()
+	server := testkit.NewServer(t)
+
+	response := server.NewClient().Get("/credits")
+
+	response.RequireStatus(http.StatusUnauthorized).RequireProblem(api.ProblemCodeUnauthenticated)
+	require.Equal(t, "application/problem+json", response.Header.Get("Content-Type"))
+}
+
+func TestRequestThatBreaksTheSchemaIsRefused(t *testing.T) {
+	t.Parallel()
+	server := testkit.NewServer(t)
+
+	response := server.NewClient().Post("/auth/code/request", map[string]any{"email": 7})
+
+	response.RequireProblem(api.ProblemCodeInvalidRequest)
+}
+
+func TestOversizedJSONBodyIsRefused(t *testing.T) {
+	t.Parallel()
+	server := testkit.NewServer(t)
+
+	response := server.NewClient().Post("/auth/code/request", map[string]any{"email": strings.Repeat("a", 130<<10)})
+
+	response.RequireProblem(api.ProblemCodeBodyTooLarge)
+}
