@@ -1,0 +1,46 @@
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { callApi } from './client';
+import type { ListQuery } from './hookTypes';
+import { useListQuery } from './pagination';
+import { queryKeys } from './queryKeys';
+import type { Memory, MemoryCounts, MemorySummary, MemoryView, RecipientLink } from './types';
+
+/** Half the minimum lifetime of the signed addresses in a memory. */
+const MEMORY_REFETCH_INTERVAL_MS = 30 * 60_000;
+
+export function useMemories(view: MemoryView, lovedOneId?: string): ListQuery<MemorySummary> {
+  return useListQuery(queryKeys.memoryList(view, lovedOneId), (cursor, signal) =>
+    callApi('get', '/memories', { query: { view, lovedOneId, cursor }, signal }),
+  );
+}
+
+export function useMemoryCounts(): UseQueryResult<MemoryCounts> {
+  return useQuery({
+    queryKey: queryKeys.memoryCounts,
+    queryFn: ({ signal }) => callApi('get', '/memory-counts', { signal }),
+  });
+}
+
+export function getMemory(memoryId: string, signal?: AbortSignal): Promise<Memory> {
+  return callApi('get', '/memories/{memoryId}', { path: { memoryId }, signal });
+}
+
+/** The query is disabled while `memoryId` is undefined. */
+export function useMemory(memoryId: string | undefined): UseQueryResult<Memory> {
+  return useQuery({
+    queryKey: queryKeys.memory(memoryId ?? ''),
+    queryFn: memoryId ? ({ signal }) => getMemory(memoryId, signal) : skipToken,
+    refetchInterval: MEMORY_REFETCH_INTERVAL_MS,
+  });
+}
+
+export function useRecipientLink(memoryId: string): UseQueryResult<RecipientLink> {
+  return useQuery({
+    queryKey: queryKeys.recipientLink(memoryId),
+    queryFn: ({ signal }) =>
+      callApi('get', '/memories/{memoryId}/link', { path: { memoryId }, signal }),
+    // A memory that is cancelled and scheduled again has a new link.
+    gcTime: 0,
+  });
+}
