@@ -9,6 +9,9 @@ import (
 // ErrRecipientRejected marks a permanent rejection of Message.To. Every other Send error is retryable.
 var ErrRecipientRejected = errors.New("recipient rejected")
 
+// ErrMailboxFull marks a retryable rejection: the mailbox of Message.To is over its quota.
+var ErrMailboxFull = errors.New("mailbox full")
+
 // Message is one email to one address.
 type Message struct {
 	To      string
@@ -19,6 +22,8 @@ type Message struct {
 	ID string
 	// ReturnPathTag is added to the envelope sender as bounces+<tag>@domain. Empty adds nothing.
 	ReturnPathTag string
+	// IsBulk marks a message that may be part of a burst. Other messages never wait behind it.
+	IsBulk bool
 }
 
 // Sender hands email to a relay. Implementations are safe for concurrent use.
