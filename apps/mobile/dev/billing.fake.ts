@@ -19,9 +19,10 @@ const PRODUCTS: Product[] = [
  * `pending`: the purchase is approved later, and `currentEntitlements` then returns it.
  * `renewal`: the purchase succeeds, and `currentEntitlements` then returns its next period.
  * `expired`: the receipt is for a plan whose period has ended.
+ * `unavailable`: this call and every later one fail, as in the release app.
  */
 export type PurchaseOutcome =
-  'success' | 'cancelled' | 'pending' | 'failed' | 'renewal' | 'expired';
+  'success' | 'cancelled' | 'pending' | 'failed' | 'renewal' | 'expired' | 'unavailable';
 
 export interface FakeBillingOptions {
   /** Plays the store's payment sheet. Every purchase succeeds without it. */
@@ -37,10 +38,19 @@ function createReceipt(productId: ProductId, { isExpired = false } = {}): Receip
 
 export function createFakeBilling({ chooseOutcome }: FakeBillingOptions = {}): Billing {
   const receipts: Receipt[] = [];
+  let isAvailable = true;
+
+  function createResult<Value>(value: Value): BillingResult<Value> {
+    return isAvailable ? { ok: true, value } : { ok: false, error: 'failed' };
+  }
 
   async function purchase(productId: ProductId): Promise<BillingResult<Receipt>> {
     const product = PRODUCTS.find(({ id }) => id === productId);
     const outcome = product ? ((await chooseOutcome?.(product)) ?? 'success') : 'failed';
+    if (outcome === 'unavailable') {
+      isAvailable = false;
+      return { ok: false, error: 'failed' };
+    }
     if (outcome === 'cancelled' || outcome === 'failed') {
       return { ok: false, error: outcome };
     }
@@ -49,17 +59,13 @@ export function createFakeBilling({ chooseOutcome }: FakeBillingOptions = {}): B
     if (outcome === 'renewal') {
       receipts.push(createReceipt(productId));
     }
-    return outcome === 'pending' ? { ok: false, error: outcome } : { ok: true, value: receipt };
-  }
-
-  async function listReceipts(): Promise<BillingResult<Receipt[]>> {
-    return { ok: true, value: [...receipts] };
+    return outcome === 'pending' ? { ok: false, error: outcome } : createResult(receipt);
   }
 
   return {
-    getProducts: async () => ({ ok: true, value: PRODUCTS }),
+    getProducts: async () => createResult(PRODUCTS),
     purchase,
-    restore: listReceipts,
-    currentEntitlements: listReceipts,
+    restore: async () => createResult([...receipts]),
+    currentEntitlements: async () => createResult([...receipts]),
   };
 }

@@ -1,10 +1,10 @@
-import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import { callApi } from './client';
-import type { ListQuery, Mutation } from './hookTypes';
+import type { ListQuery } from './hookTypes';
 import { useListQuery } from './pagination';
 import { invalidateCredits, queryKeys } from './queryKeys';
-import type { CreditEntry, Credits, RequestBody } from './types';
+import type { CreditEntry, Credits } from './types';
 
 export function useCredits(): UseQueryResult<Credits> {
   return useQuery({
@@ -19,13 +19,10 @@ export function useCreditHistory(): ListQuery<CreditEntry> {
   );
 }
 
-export function useVerifyReceipt(): Mutation<Credits, RequestBody<'verifyReceipt'>> {
-  const client = useQueryClient();
-  return useMutation({
-    mutationFn: (body) => callApi('post', '/entitlements/verify', { body }),
-    onSuccess: (credits) => {
-      client.setQueryData(queryKeys.credits, credits);
-      invalidateCredits(client);
-    },
-  });
+/** Grants a receipt's credits, once, and caches the new balances. */
+export async function verifyReceipt(client: QueryClient, receipt: string): Promise<Credits> {
+  const credits = await callApi('post', '/entitlements/verify', { body: { receipt } });
+  client.setQueryData(queryKeys.credits, credits);
+  invalidateCredits(client);
+  return credits;
 }
