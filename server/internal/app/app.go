@@ -3,11 +3,7 @@ package app
 
 import (
 	"context"
-	"fmt"
 	"net/http"
-
-	"github.com/riverqueue/river"
-	"github.com/riverqueue/river/riverdriver/riverpgxv5"
 
 	"yearpost.app/server/internal/db"
 	"yearpost.app/server/internal/httpapi"
@@ -22,9 +18,9 @@ type App struct {
 
 // New completes deps with Queries and Jobs, and builds the routes.
 func New(deps *platform.Dependencies) (*App, error) {
-	jobs, err := river.NewClient(riverpgxv5.New(deps.Pool), &river.Config{Logger: deps.Logger})
+	jobs, err := newJobClient(deps)
 	if err != nil {
-		return nil, fmt.Errorf("create the job client: %w", err)
+		return nil, err
 	}
 	deps.Queries, deps.Jobs = db.New(deps.Pool), jobs
 
@@ -36,7 +32,7 @@ func New(deps *platform.Dependencies) (*App, error) {
 }
 
 // Start begins the job workers and the event listener.
-func (a *App) Start(_ context.Context) error { return nil }
+func (a *App) Start(ctx context.Context) error { return a.deps.Jobs.Start(context.WithoutCancel(ctx)) }
 
 // StartSchedule begins the minute scheduler and the periodic maintenance. Tests call RunPass instead.
 func (a *App) StartSchedule(_ context.Context) error { return nil }
@@ -45,4 +41,4 @@ func (a *App) StartSchedule(_ context.Context) error { return nil }
 func (a *App) RunPass(_ context.Context) error { return nil }
 
 // Stop ends the background work and waits for the jobs in progress.
-func (a *App) Stop(_ context.Context) error { return nil }
+func (a *App) Stop(ctx context.Context) error { return a.deps.Jobs.Stop(ctx) }

@@ -1,0 +1,2 @@
+-- name: NotifyLiveEvents :exec
+SELECT pg_notify(@channel::text, payload) FROM unnest(@payloads::text[]) AS payload;
