@@ -15,7 +15,7 @@ CREATE INDEX store_transactions_by_user ON store_transactions (user_id, expires_
 -- The ledger is append-only. A consume row and its refund carry their grant's kind and expires_at.
 CREATE TABLE credit_ledger (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-    sequence_number bigint GENERATED ALWAYS AS IDENTITY,
+    sequence_number bigint NOT NULL GENERATED ALWAYS AS IDENTITY,
     user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     kind credit_kind NOT NULL,
     delta integer NOT NULL,
