@@ -20,5 +20,5 @@ RETURNING *;
 -- name: UpdateUserPassword :exec
 UPDATE users SET password_hash = @password_hash::text WHERE id = @id;
 
--- name: UpdateUserEmail :one
-UPDATE users SET email = @email::text WHERE id = @id RETURNING *;
+-- name: UpdateUserEmail :exec
+UPDATE users SET email = @email::text WHERE id = @id;

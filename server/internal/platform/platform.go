@@ -35,6 +35,8 @@ type Dependencies struct {
 	PublicURL string
 	// TrustedProxies are the addresses or CIDR ranges whose X-Forwarded-For header is believed.
 	TrustedProxies []string
+	// AuthRequestsPerHour limits the sign-in and code requests of one client IP address; 0 is no limit.
+	AuthRequestsPerHour int
 	// BcryptCost is the cost of hashes of passwords and codes.
 	BcryptCost int
 	// SendConcurrency is the number of deliveries that this process sends at once.
