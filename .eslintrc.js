@@ -9,6 +9,7 @@ const NATIVE_LIBRARIES = [
   'react-native-image-picker',
   'react-native-keychain',
   'react-native-nitro-sound',
+  'react-native-permissions',
   'react-native-quick-base64',
   'react-native-quick-crypto',
   'react-native-video',
