@@ -1,0 +1,1 @@
+export { useDraftActions, useDrafts, type DraftSummary } from './useDrafts';

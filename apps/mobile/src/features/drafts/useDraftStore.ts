@@ -1,0 +1,32 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import { useUserId } from '../../api/session';
+import { useServices, type Services } from '../../services';
+import { createDraftRepository } from './draftRepository';
+import { DraftStore } from './draftStore';
+
+/** Stores live outside the React tree, so unsaved words outlive a sign-out or a render error. */
+const storesByServices = new WeakMap<Services, Map<string, DraftStore>>();
+
+export function getDraftStore(services: Services, userId: string): DraftStore {
+  const storesByUserId = storesByServices.get(services) ?? new Map<string, DraftStore>();
+  const store =
+    storesByUserId.get(userId) ?? new DraftStore(createDraftRepository(services, userId));
+  storesByServices.set(services, storesByUserId.set(userId, store));
+  return store;
+}
+
+/** Returns the signed-in account's store. It does not subscribe to changes. */
+export function useDraftStore(): DraftStore {
+  return getDraftStore(useServices(), useUserId());
+}
+
+/** Reads the stored drafts on mount, and reports whether the first read has finished. */
+export function useLoadDrafts(): boolean {
+  const store = useDraftStore();
+  useEffect(() => {
+    store.load();
+  }, [store]);
+  return useStore(store.state, (state) => state.isLoaded);
+}
