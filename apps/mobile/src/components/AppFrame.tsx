@@ -5,12 +5,12 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsOnline } from '../api/connectivity';
 import { useTheme } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
-import { useIsOffline } from './useIsOffline';
 
 /**
  * Keeps every screen, sheet and dialog between the offline banner and the keyboard. An edge that
@@ -20,7 +20,7 @@ export function AppFrame({ children }: PropsWithChildren): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const windowInsets = useSafeAreaInsets();
-  const isOffline = useIsOffline();
+  const isOffline = !useIsOnline();
   const isKeyboardVisible = useIsKeyboardVisible();
   const insets = useMemo(
     () => ({

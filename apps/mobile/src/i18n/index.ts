@@ -1,6 +1,6 @@
 import 'intl-pluralrules';
 
-import { createInstance } from 'i18next';
+import i18n from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import { auth } from './en/auth';
@@ -24,7 +24,7 @@ declare module 'i18next' {
   }
 }
 
-export const i18n = createInstance();
+export { i18n };
 
 void i18n.use(initReactI18next).init({
   lng: 'en',

@@ -10,6 +10,7 @@ export const common = {
   dismiss: 'Dismiss',
   done: 'Done',
   edit: 'Edit',
+  hidePassword: 'Hide password',
   loadFailed: 'That didn’t load',
   loading: 'Loading',
   notNow: 'Not now',
@@ -18,6 +19,7 @@ export const common = {
   remove: 'Remove',
   retry: 'Try again',
   save: 'Save',
+  showPassword: 'Show password',
   undo: 'Undo',
   crash: {
     title: 'Something went wrong',

@@ -1,0 +1,21 @@
+import '../src/i18n';
+
+import { onlineManager } from '@tanstack/react-query';
+import { setUpTests } from 'react-native-reanimated';
+
+import { useToastStore } from '../src/components/toastStore';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+setUpTests();
+
+beforeEach(() => {
+  useToastStore.setState({ toast: undefined });
+  onlineManager.setOnline(true);
+});
