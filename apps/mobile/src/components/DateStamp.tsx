@@ -50,7 +50,10 @@ export function DateStamp({
   const dimensions = { width: size, height: HEIGHT * scale };
   const textProps = { allowFontScaling: false, color: TONES[tone].foreground, numberOfLines: 1 };
   const smallText = [styles.small, { fontSize: 11 * scale, lineHeight: 13 * scale }];
-  const dayText = [styles.day, { fontSize: 27 * scale, lineHeight: 27 * scale, paddingTop: 3 * scale }];
+  const dayText = [
+    styles.day,
+    { fontSize: 27 * scale, lineHeight: 27 * scale, paddingTop: 3 * scale },
+  ];
   return (
     <View
       accessible

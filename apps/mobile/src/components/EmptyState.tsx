@@ -18,7 +18,13 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-export function EmptyState({ title, message, icon, tone, children }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  title,
+  message,
+  icon,
+  tone,
+  children,
+}: EmptyStateProps): ReactElement {
   return (
     <View style={styles.state}>
       {icon ? <IconWell icon={icon} tone={tone} size={76} /> : <Sky variant="arch" />}

@@ -1,5 +1,11 @@
 import { spacing } from '@yearpost/theme';
-import { Children, Fragment, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import {
+  Children,
+  Fragment,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme, type Tone } from '../theme';

@@ -1,6 +1,12 @@
 import { radii, skyColors } from '@yearpost/theme';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type LayoutRectangle, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  View,
+  type LayoutRectangle,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { SkyDrawing, type SkyScene } from './SkyDrawing';
 

@@ -1,6 +1,15 @@
 import { skyColors } from '@yearpost/theme';
 import { useId, type ReactElement } from 'react';
-import Svg, { Circle, Defs, G, LinearGradient, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
+import Svg, {
+  Circle,
+  Defs,
+  G,
+  LinearGradient,
+  Path,
+  RadialGradient,
+  Rect,
+  Stop,
+} from 'react-native-svg';
 
 import { ENVELOPE_HEIGHT, ENVELOPE_WIDTH, EnvelopeShape } from './Envelope';
 
@@ -81,7 +90,14 @@ export function SkyDrawing({ width, height, scene }: SkyDrawingProps): ReactElem
       </Defs>
       <Rect width={width} height={height - 1} fill={`url(#sky${id})`} />
       {STARS.map(([x, y, radius]) => (
-        <Circle key={x} cx={x * width} cy={y * height} r={radius} fill={skyColors.text} opacity={0.5} />
+        <Circle
+          key={x}
+          cx={x * width}
+          cy={y * height}
+          r={radius}
+          fill={skyColors.text}
+          opacity={0.5}
+        />
       ))}
       <Circle {...sun} r={sunRadius * 3} fill={`url(#glow${id})`} />
       <Circle {...sun} r={sunRadius} fill={skyColors.sun} />

@@ -15,7 +15,19 @@ import { schedule } from './en/schedule';
 import { settings } from './en/settings';
 import { store } from './en/store';
 
-const en = { common, auth, composer, drafts, errors, lovedOnes, memories, playback, schedule, settings, store };
+const en = {
+  common,
+  auth,
+  composer,
+  drafts,
+  errors,
+  lovedOnes,
+  memories,
+  playback,
+  schedule,
+  settings,
+  store,
+};
 
 declare module 'i18next' {
   interface CustomTypeOptions {

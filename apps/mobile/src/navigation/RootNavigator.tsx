@@ -55,21 +55,25 @@ function SignedInNavigator(): ReactElement {
       ) : (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
-<Stack.Screen name="ContactPicker" component={ContactPickerScreen} />
-<Stack.Screen name="CreditHistory" component={CreditHistoryScreen} />
-<Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-<Stack.Screen name="LovedOneEdit" component={LovedOneEditScreen} />
-<Stack.Screen name="LovedOneMemories" component={LovedOneMemoriesScreen} />
-<Stack.Screen name="MemoryDetail" component={MemoryDetailScreen} />
-<Stack.Screen name="SettingsEmail" component={SettingsEmailScreen} />
-<Stack.Screen name="SettingsName" component={SettingsNameScreen} />
-<Stack.Screen name="SettingsPassword" component={SettingsPasswordScreen} />
-<Stack.Screen name="SettingsPrivacy" component={SettingsPrivacyScreen} />
-<Stack.Screen name="SettingsTimeZone" component={SettingsTimeZoneScreen} />
-<Stack.Screen name="ShareLink" component={ShareLinkScreen} />
+          <Stack.Screen name="ContactPicker" component={ContactPickerScreen} />
+          <Stack.Screen name="CreditHistory" component={CreditHistoryScreen} />
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+          <Stack.Screen name="LovedOneEdit" component={LovedOneEditScreen} />
+          <Stack.Screen name="LovedOneMemories" component={LovedOneMemoriesScreen} />
+          <Stack.Screen name="MemoryDetail" component={MemoryDetailScreen} />
+          <Stack.Screen name="SettingsEmail" component={SettingsEmailScreen} />
+          <Stack.Screen name="SettingsName" component={SettingsNameScreen} />
+          <Stack.Screen name="SettingsPassword" component={SettingsPasswordScreen} />
+          <Stack.Screen name="SettingsPrivacy" component={SettingsPrivacyScreen} />
+          <Stack.Screen name="SettingsTimeZone" component={SettingsTimeZoneScreen} />
+          <Stack.Screen name="ShareLink" component={ShareLinkScreen} />
           <Stack.Group screenOptions={MODAL_OPTIONS}>
             <Stack.Screen name="Composer" component={ComposerScreen} />
-            <Stack.Screen name="Sending" component={SendingScreen} options={{ animation: 'fade' }} />
+            <Stack.Screen
+              name="Sending"
+              component={SendingScreen}
+              options={{ animation: 'fade' }}
+            />
             <Stack.Screen name="StoreModal" component={StoreModalScreen} />
           </Stack.Group>
         </>

@@ -26,7 +26,12 @@ export type StackParamList = {
   ContactPicker: { draftId?: string } | undefined;
   LovedOneMemories: { lovedOneId: string };
   Composer:
-    | { draftId?: string; memoryId?: string; lovedOneId?: string; occasion?: ScheduleOption['kind'] }
+    | {
+        draftId?: string;
+        memoryId?: string;
+        lovedOneId?: string;
+        occasion?: ScheduleOption['kind'];
+      }
     | undefined;
   Sending: { draftId: string };
   MemoryDetail: { memoryId: string };

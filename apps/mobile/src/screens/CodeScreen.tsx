@@ -4,7 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { useRequestSignInCode, useVerifySignInCode } from '../api/auth';
 import { isApiError, isTransientError } from '../api/errors';
 import { getErrorText } from '../api/errorText';
-import { Button, CODE_LENGTH, CodeField, Header, Hint, Screen, showToast, Text } from '../components';
+import {
+  Button,
+  CODE_LENGTH,
+  CodeField,
+  Header,
+  Hint,
+  Screen,
+  showToast,
+  Text,
+} from '../components';
 import { AuthHeading } from '../features/auth/AuthHeading';
 import { useCountdown } from '../features/auth/useCountdown';
 import { formatDuration, getDeviceTimeZone } from '../i18n/format';
@@ -55,7 +64,11 @@ export function CodeScreen({ navigation, route }: ScreenProps<'Code'>): ReactEle
       <AuthHeading icon="mail-unread-outline" title={t('code.title')}>
         {t('code.sentTo')} <Text variant="bodyStrong">{email}</Text>
       </AuthHeading>
-      <CodeField value={code} onChange={changeCode} error={error ? getErrorText(error) : undefined} />
+      <CodeField
+        value={code}
+        onChange={changeCode}
+        error={error ? getErrorText(error) : undefined}
+      />
       {!error && (
         <Hint
           icon={verification.isPending ? 'hourglass-outline' : 'time-outline'}

@@ -7,7 +7,18 @@ import { z } from 'zod';
 import { useUpdateUser } from '../api/account';
 import { getErrorText } from '../api/errorText';
 import { signOut } from '../api/session';
-import { Avatar, Button, FieldError, FormTextField, Header, Hint, Row, RowGroup, Screen, SectionLabel } from '../components';
+import {
+  Avatar,
+  Button,
+  FieldError,
+  FormTextField,
+  Header,
+  Hint,
+  Row,
+  RowGroup,
+  Screen,
+  SectionLabel,
+} from '../components';
 import { AuthHeading } from '../features/auth/AuthHeading';
 import { nameSchema, normalizeLine } from '../validation/text';
 
@@ -28,10 +39,14 @@ export function DisplayNameScreen(): ReactElement {
       header={
         <Header
           leading="none"
-          trailing={<Button label={t('displayName.signOut')} variant="text" compact onPress={signOut} />}
+          trailing={
+            <Button label={t('displayName.signOut')} variant="text" compact onPress={signOut} />
+          }
         />
       }
-      footer={<Button label={t('common:continue')} loading={updateUser.isPending} onPress={submit} />}
+      footer={
+        <Button label={t('common:continue')} loading={updateUser.isPending} onPress={submit} />
+      }
     >
       <AuthHeading icon="create-outline" title={t('displayName.title')}>
         {t('displayName.message')}

@@ -6,7 +6,15 @@ import { z } from 'zod';
 
 import { useSignInWithPassword } from '../api/auth';
 import { getErrorText } from '../api/errorText';
-import { Button, EMAIL_INPUT_PROPS, FieldError, FormTextField, Header, PasswordField, Screen } from '../components';
+import {
+  Button,
+  EMAIL_INPUT_PROPS,
+  FieldError,
+  FormTextField,
+  Header,
+  PasswordField,
+  Screen,
+} from '../components';
 import { AuthHeading } from '../features/auth/AuthHeading';
 import { useCodeRequest } from '../features/auth/useCodeRequest';
 import type { ScreenProps } from '../navigation/routes';

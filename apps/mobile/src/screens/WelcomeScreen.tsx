@@ -10,7 +10,16 @@ import { z } from 'zod';
 
 import { useIsOnline } from '../api/connectivity';
 import { useSession } from '../api/session';
-import { Button, EMAIL_INPUT_PROPS, FieldError, FormTextField, Notice, Sky, Text, useIsKeyboardVisible } from '../components';
+import {
+  Button,
+  EMAIL_INPUT_PROPS,
+  FieldError,
+  FormTextField,
+  Notice,
+  Sky,
+  Text,
+  useIsKeyboardVisible,
+} from '../components';
 import { LegalLinks } from '../features/auth/LegalLinks';
 import { useCodeRequest } from '../features/auth/useCodeRequest';
 import { Wordmark } from '../features/auth/Wordmark';
@@ -72,7 +81,11 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
         />
         <FieldError message={codeRequest.errorText} />
         <View>
-          <Button label={t('welcome.requestCode')} loading={codeRequest.isPending} onPress={submit} />
+          <Button
+            label={t('welcome.requestCode')}
+            loading={codeRequest.isPending}
+            onPress={submit}
+          />
           <Button
             label={t('welcome.usePassword')}
             variant="text"

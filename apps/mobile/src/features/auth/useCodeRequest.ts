@@ -24,7 +24,9 @@ export function useCodeRequest(): CodeRequest {
       if (isPending) return;
       mutate(
         { email },
-        { onSuccess: ({ resendAfterSec }) => navigation.navigate('Code', { email, resendAfterSec }) },
+        {
+          onSuccess: ({ resendAfterSec }) => navigation.navigate('Code', { email, resendAfterSec }),
+        },
       );
     },
     isPending,

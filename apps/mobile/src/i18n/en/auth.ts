@@ -3,7 +3,8 @@ export const auth = {
   welcome: {
     headline: 'Say it today.',
     headlineEmphasis: 'They’ll hear it then.',
-    pitch: 'Words, photos, voice and video, delivered on the day you choose, up to 25 years from now.',
+    pitch:
+      'Words, photos, voice and video, delivered on the day you choose, up to 25 years from now.',
     requestCode: 'Email me a code',
     usePassword: 'Use a password',
     revoked: 'Please sign in again. Your drafts are still on this phone.',

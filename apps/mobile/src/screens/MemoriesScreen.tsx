@@ -1,0 +1,1 @@
+export const MemoriesScreen = (): null => null;

@@ -1,0 +1,1 @@
+export const SettingsPrivacyScreen = (): null => null;

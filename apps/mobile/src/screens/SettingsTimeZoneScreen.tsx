@@ -1,0 +1,1 @@
+export const SettingsTimeZoneScreen = (): null => null;

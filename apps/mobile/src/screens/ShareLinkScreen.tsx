@@ -1,0 +1,1 @@
+export const ShareLinkScreen = (): null => null;
