@@ -6,8 +6,8 @@ export class DeviceError extends Error {
 
   constructor(
     readonly code: DeviceErrorCode,
-    cause?: unknown,
+    detail: string,
   ) {
-    super(`device feature failed with code ${code}`, { cause });
+    super(`${code}: ${detail}`);
   }
 }

@@ -23,3 +23,10 @@ export interface Recorder {
   start(listener: RecorderListener): Promise<void>;
   stop(): Promise<RecordedFile>;
 }
+
+const SILENCE_DECIBELS = -60;
+
+/** Maps decibels relative to full scale to a level from 0 to 1. */
+export function toLevel(decibels: number): number {
+  return Math.min(1, Math.max(0, 1 - decibels / SILENCE_DECIBELS));
+}

@@ -1,9 +1,11 @@
 import type { AudioPlayer } from './audioPlayer';
+import type { Billing } from './billing';
 import type { ChunkTransport } from './chunkTransport';
 import type { Cipher } from './cipher';
 import type { Configuration } from './configuration';
 import type { Contacts } from './contacts';
 import type { DateTimePicker } from './dateTimePicker';
+import type { EditorComponent } from './editor';
 import type { FileStore } from './files';
 import type { ImageEncoder } from './imageEncoder';
 import type { MediaPicker } from './mediaPicker';
@@ -17,6 +19,7 @@ import type { VideoPlayer } from './videoPlayer';
 /** The device features that an entry point hands to `App`. */
 export interface Services {
   audioPlayer: AudioPlayer;
+  billing: Billing;
   chunkTransport: ChunkTransport;
   cipher: Cipher;
   configuration: Configuration;
@@ -31,5 +34,6 @@ export interface Services {
   share: Share;
   storage: KeyValueStorage;
   DateTimePicker: DateTimePicker;
+  Editor: EditorComponent;
   VideoPlayer: VideoPlayer;
 }
