@@ -1,0 +1,5 @@
+import { requireChromium, requireGo, requirePostgres } from './prerequisites';
+
+requireGo();
+requireChromium();
+void requirePostgres();
