@@ -30,7 +30,7 @@ export function HtmlDateTimePicker({
         padding: `0 ${spacing.md}px`,
         border: 0,
         borderRadius: radii.sm,
-        background: colors.primarySoft,
+        background: colors.primaryContainer,
         color: colors.text,
         colorScheme: isDark ? 'dark' : 'light',
         fontFamily: typography.bodyStrong.fontFamily,
