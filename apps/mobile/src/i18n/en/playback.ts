@@ -1,1 +1,15 @@
-export const playback = {} as const;
+export const playback = {
+  close: 'Close',
+  retry: 'Try again',
+  photo: 'Photo {{position}} of {{total}}',
+  position: '{{position}} of {{total}}',
+  previousPhoto: 'Previous photo',
+  nextPhoto: 'Next photo',
+  photoFailed: 'This photo didn’t load.',
+  video: 'Video',
+  videoFailed: 'This video can’t be played here. Check your connection and try again.',
+  play: 'Play {{label}}',
+  pause: 'Pause {{label}}',
+  seek: 'Position in {{label}}',
+  voiceFailed: 'This recording didn’t load. Please try again.',
+} as const;

@@ -1,0 +1,45 @@
+import { mediaColors } from '@yearpost/theme';
+import { Suspense, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { useServices } from '../../services';
+import { ViewerError, ViewerFrame } from './ViewerFrame';
+
+interface VideoViewerProps {
+  /** Null keeps the viewer closed. */
+  uri: string | null;
+  onClose(): void;
+}
+
+function VideoSurface({ uri }: { uri: string }): ReactElement {
+  const { t } = useTranslation('playback');
+  const { VideoPlayer } = useServices();
+  const [hasFailed, setHasFailed] = useState(false);
+  if (hasFailed) {
+    return <ViewerError message={t('videoFailed')} onRetry={() => setHasFailed(false)} />;
+  }
+  return (
+    <Suspense fallback={<ActivityIndicator color={mediaColors.text} style={styles.player} />}>
+      <VideoPlayer
+        uri={uri}
+        mode="player"
+        accessibilityLabel={t('video')}
+        style={styles.player}
+        onError={() => setHasFailed(true)}
+      />
+    </Suspense>
+  );
+}
+
+export function VideoViewer({ uri, onClose }: VideoViewerProps): ReactElement | null {
+  return uri === null ? null : (
+    <ViewerFrame onClose={onClose}>
+      <VideoSurface uri={uri} />
+    </ViewerFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  player: { flex: 1 },
+});
