@@ -1,5 +1,6 @@
 export const errors = {
   unexpected: 'Something went wrong. Please try again.',
+  browser: 'We couldn’t open your browser. Check that one is installed and try again.',
   retryAfter_one: 'That was a lot of tries. Try again in a minute.',
   retryAfter_other: 'That was a lot of tries. Try again in {{count}} minutes.',
   problem: {
