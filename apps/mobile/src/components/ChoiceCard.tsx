@@ -1,11 +1,10 @@
-import { radii, spacing } from '@yearpost/theme';
+import { spacing } from '@yearpost/theme';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useTheme } from '../theme';
+import { Card } from './Card';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 interface ChoiceCardProps {
   title: string;
@@ -19,19 +18,12 @@ interface ChoiceCardProps {
 /** One option of a radio group. */
 export function ChoiceCard(props: ChoiceCardProps): ReactElement {
   const { title, value, detail, isSelected, onSelect } = props;
-  const { colors } = useTheme();
   return (
-    <Touchable
-      role="radio"
-      aria-checked={isSelected}
+    <Card
+      selected={isSelected}
       label={[title, value, detail].filter(Boolean).join(', ')}
       onPress={onSelect}
-      style={[
-        styles.card,
-        isSelected
-          ? [styles.selected, { borderColor: colors.primary, backgroundColor: colors.primaryContainer }]
-          : { borderColor: colors.border, backgroundColor: colors.surface },
-      ]}
+      style={styles.card}
     >
       <Icon
         name={isSelected ? 'radio-button-on' : 'radio-button-off'}
@@ -40,28 +32,21 @@ export function ChoiceCard(props: ChoiceCardProps): ReactElement {
       />
       <View style={styles.content}>
         <View style={styles.heading}>
-          <Text variant="heading">{title}</Text>
+          <Text variant="heading" style={styles.title}>
+            {title}
+          </Text>
           {value !== undefined && <Text variant="heading">{value}</Text>}
         </View>
         <Text variant="caption" color="textMuted">
           {detail}
         </Text>
       </View>
-    </Touchable>
+    </Card>
   );
 }
 
-const PADDING = 14;
-
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    gap: spacing.md,
-    padding: PADDING,
-    borderWidth: 1,
-    borderRadius: radii.lg,
-  },
-  selected: { borderWidth: 2, padding: PADDING - 1 },
+  card: { flexDirection: 'row', gap: spacing.md },
   content: { flex: 1, gap: 2 },
   heading: {
     flexDirection: 'row',
@@ -69,4 +54,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
+  title: { flexShrink: 1 },
 });

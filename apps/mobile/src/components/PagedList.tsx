@@ -8,12 +8,10 @@ import { getErrorText } from '../api/errorText';
 import type { ListQuery } from '../api/hookTypes';
 import { useTheme } from '../theme';
 import { ErrorState } from './ErrorState';
+import { FAB_CLEARANCE } from './Fab';
 import { Notice } from './Notice';
 import { SkeletonList } from './Skeleton';
 import { usePullToRefresh } from './usePullToRefresh';
-
-/** Room for a floating button or the home indicator under the last row. */
-const BOTTOM_PADDING = 96;
 
 interface PagedListProps<Row> {
   /** The queries behind `rows`, in display order. Each is loaded to its end before the next. */
@@ -62,14 +60,14 @@ export function PagedList<Row extends { id: string }>(props: PagedListProps<Row>
         tone="neutral"
         icon="cloud-offline-outline"
         message={getErrorText(failedQuery?.error)}
-        action={{ label: t('common:retry'), onPress: retry }}
+        action={{ label: t('retry'), onPress: retry }}
       />
     );
   }
 
   function renderFooter(): ReactElement | null {
     if (unfinishedQuery?.isFetchingNextPage) {
-      return <ActivityIndicator color={colors.primary} accessibilityLabel={t('common:loading')} />;
+      return <ActivityIndicator color={colors.primary} accessibilityLabel={t('loading')} />;
     }
     return unfinishedQuery?.isFetchNextPageError ? renderError(loadNextPage) : null;
   }
@@ -106,7 +104,7 @@ export function PagedList<Row extends { id: string }>(props: PagedListProps<Row>
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingBottom: BOTTOM_PADDING },
+  content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingBottom: FAB_CLEARANCE },
   header: { gap: spacing.md, paddingBottom: spacing.md },
   row: { paddingBottom: spacing.md },
 });

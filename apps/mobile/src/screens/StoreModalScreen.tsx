@@ -1,1 +1,33 @@
-export const StoreModalScreen = (): null => null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Credits } from '../api/types';
+import { Header, Notice, Screen, showToast } from '../components';
+import { StoreContent } from '../features/store/StoreContent';
+import type { ScreenProps } from '../navigation/routes';
+
+export function StoreModalScreen({ navigation, route }: ScreenProps<'StoreModal'>): ReactElement {
+  const { t } = useTranslation('store');
+  const { missingKind } = route.params;
+
+  function closeIfCovered({ short, long }: Credits): boolean {
+    const isCovered = long > 0 || (missingKind === 'short' && short > 0);
+    if (isCovered) {
+      showToast({ message: t('creditsAdded') });
+      navigation.goBack();
+    }
+    return isCovered;
+  }
+
+  return (
+    <Screen header={<Header title={t('title')} leading="close" />}>
+      <Notice
+        tone="neutral"
+        icon="ticket-outline"
+        title={t(`missing.${missingKind}.title`)}
+        message={t(`missing.${missingKind}.message`)}
+      />
+      <StoreContent onGranted={closeIfCovered} />
+    </Screen>
+  );
+}

@@ -1,15 +1,14 @@
-import Ionicons from '@react-native-vector-icons/ionicons';
 import { mediaColors, radii, spacing } from '@yearpost/theme';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text, type IconName } from '../../components';
+import { Icon, Text, type IconName } from '../../components';
 
 /** A label in the lower corner of a photo or video tile. */
 export function MediaBadge({ label, icon }: { label: string; icon?: IconName }): ReactElement {
   return (
     <View style={styles.badge}>
-      {icon && <Ionicons name={icon} size={12} color={mediaColors.text} />}
+      {icon && <Icon name={icon} size={12} style={styles.label} />}
       <Text variant="badge" style={styles.label}>
         {label}
       </Text>

@@ -22,7 +22,7 @@ export function VideoTile(props: VideoTileProps): ReactElement {
   const { t } = useTranslation('playback');
   return (
     <Touchable label={label} onPress={onPress} style={[styles.tile, style]}>
-      <Sky variant="hero" style={StyleSheet.absoluteFill} />
+      <Sky variant="plain" style={StyleSheet.absoluteFill} />
       {thumbnailUri !== undefined && (
         <Image
           accessibilityIgnoresInvertColors

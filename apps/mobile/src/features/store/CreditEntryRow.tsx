@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { CreditEntry } from '../../api/types';
 import { Pill, Row, RowGroup, type IconName } from '../../components';
-import { formatInstantDate } from '../../i18n/format';
+import { formatInstantDate } from '../../i18n/formatInstantDate';
 
 const ICONS: Record<CreditEntry['source'], IconName> = {
   signup: 'gift-outline',

@@ -46,7 +46,7 @@ interface OffersProps {
 
 /** The products with their purchase and restore actions, and the outcome of each. */
 export function Offers({ currentPlan, onGranted }: OffersProps): ReactElement {
-  const { t } = useTranslation('store');
+  const { t } = useTranslation(['store', 'errors']);
   const isOnline = useIsOnline();
   const products = useProducts();
   const purchase = usePurchase();

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { CreditExpiry, CreditKind, Credits, Entitlement } from '../../api/types';
 import { Row, RowGroup, SectionLabel } from '../../components';
-import { formatInstantDate } from '../../i18n/format';
+import { formatInstantDate } from '../../i18n/formatInstantDate';
 import { formatBalance } from './creditText';
 
 function groupExpiries(expiries: CreditExpiry[]): [string, Record<CreditKind, number>][] {

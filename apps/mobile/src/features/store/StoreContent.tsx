@@ -15,7 +15,7 @@ import { useReceiptSync } from './usePurchases';
 
 /** The body of the Store tab and of the Store that opens for a missing credit. */
 export function StoreContent(props: { onGranted?(credits: Credits): boolean }): ReactElement {
-  const { t } = useTranslation('store');
+  const { t } = useTranslation(['store', 'common']);
   const credits = useCredits();
   const receiptSync = useReceiptSync();
   const currentPlan = credits.data?.entitlement.plan ?? 'none';
