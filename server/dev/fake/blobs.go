@@ -43,9 +43,9 @@ func (s *BlobStore) ListKeys() []string {
 }
 
 // WriteChunk implements blob.Store.
-func (s *BlobStore) WriteChunk(_ context.Context, key string, offset int64, chunk io.Reader) error {
+func (s *BlobStore) WriteChunk(_ context.Context, key string, offset int64, chunk io.WriterTo) error {
 	var buffer bytes.Buffer
-	_, err := io.Copy(&buffer, chunk)
+	_, err := chunk.WriteTo(&buffer)
 
 	s.mutex.Lock()
 	defer s.mutex.Unlock()

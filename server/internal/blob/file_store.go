@@ -35,7 +35,7 @@ func NewFileStore(directory string) (*FileStore, error) {
 }
 
 // WriteChunk implements Store.
-func (s *FileStore) WriteChunk(_ context.Context, key string, offset int64, chunk io.Reader) error {
+func (s *FileStore) WriteChunk(_ context.Context, key string, offset int64, chunk io.WriterTo) error {
 	path, err := s.getPath(key)
 	if err != nil {
 		return err
@@ -50,7 +50,7 @@ func (s *FileStore) WriteChunk(_ context.Context, key string, offset int64, chun
 		return err
 	}
 	defer file.Close()
-	if _, err := io.Copy(io.NewOffsetWriter(file, offset), chunk); err != nil {
+	if _, err := chunk.WriteTo(io.NewOffsetWriter(file, offset)); err != nil {
 		return fmt.Errorf("write blob %s at offset %d: %w", key, offset, err)
 	}
 	return file.Sync()

@@ -79,10 +79,11 @@ func DecryptRange(destination io.Writer, ciphertext io.ReadSeeker, key []byte, o
 	if _, err := io.CopyN(io.Discard, reader, offset%PayloadSize); err != nil {
 		return classifyError(err)
 	}
-	return copyBlocks(destination, length, packagesPerBlock*PayloadSize, func(block []byte) error {
+	_, err = copyBlocks(destination, length, packagesPerBlock*PayloadSize, func(block []byte) error {
 		_, err := io.ReadFull(reader, block)
 		return classifyError(err)
 	})
+	return err
 }
 
 // newConfig pins the version and the cipher; sio's default also accepts DARE 1.0 and ChaCha20.

@@ -26,7 +26,7 @@ type filledBlock struct {
 
 // copyBlocks writes length bytes that fillBlock produces, blockSize at a time. fillBlock runs in
 // its own goroutine, so the cipher's work on one block overlaps the write of the previous one.
-func copyBlocks(destination io.Writer, length, blockSize int64, fillBlock func([]byte) error) error {
+func copyBlocks(destination io.Writer, length, blockSize int64, fillBlock func([]byte) error) (int64, error) {
 	ctx, stopProducer := context.WithCancel(context.Background())
 	defer stopProducer()
 	blocks := make(chan filledBlock, maxQueuedBlocks)
@@ -47,15 +47,17 @@ func copyBlocks(destination io.Writer, length, blockSize int64, fillBlock func([
 		return nil
 	})
 
+	var writtenCount int64
 	for block := range blocks {
-		_, err := destination.Write(block.buffer[:block.size])
+		count, err := destination.Write(block.buffer[:block.size])
+		writtenCount += int64(count)
 		blockPool.Put(block.buffer)
 		if err != nil {
 			stopProducer()
 			// The caller may close the source once this returns.
 			_ = producer.Wait()
-			return err
+			return writtenCount, err
 		}
 	}
-	return producer.Wait()
+	return writtenCount, producer.Wait()
 }
