@@ -1,9 +1,16 @@
-/**
- * @format
- */
+import 'react-native-get-random-values';
 
 import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
 
-AppRegistry.registerComponent(appName, () => App);
+import { name as appName } from './app.json';
+import { App } from './src/App';
+import { createNativeServices } from './src/services/native';
+import { unavailableBilling } from './src/services/native/billing';
+
+const services = createNativeServices(unavailableBilling);
+
+function ReleaseApp() {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(appName, () => ReleaseApp);

@@ -26,7 +26,7 @@ export default defineConfig(({ mode }) => {
       outDir: '../../build/preview',
       emptyOutDir: true,
       chunkSizeWarningLimit: 4096,
-      rolldownOptions: { moduleTypes: MODULE_TYPES },
+      rolldownOptions: { moduleTypes: MODULE_TYPES, checks: { moduleLevelDirective: false } },
     },
   };
 });

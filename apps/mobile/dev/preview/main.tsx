@@ -1,0 +1,19 @@
+// The entry point of the browser preview: browser services with the fake store.
+import './preview.css';
+
+import { createRoot } from 'react-dom/client';
+
+import { DevApp } from '../DevApp';
+import { sandboxBilling } from '../SandboxSheet';
+import { createPreviewServices } from './services';
+
+declare global {
+  /** Set by browser tests, which share one build among several servers. */
+  var YEARPOST_API_URL: string | undefined;
+}
+
+const apiUrl: string =
+  globalThis.YEARPOST_API_URL ?? import.meta.env.VITE_API_URL ?? 'http://localhost:8080';
+const services = createPreviewServices({ apiUrl, billing: sandboxBilling });
+
+createRoot(document.getElementById('root')!).render(<DevApp services={services} />);

@@ -1,0 +1,87 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
+
+import { renderWithProviders } from '../../test/render';
+import { ActionSheet, ConfirmDialog, Sheet, showToast, Text } from '.';
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('Sheet', () => {
+  it('is dismissed by the Android back button', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+    const onDismiss = jest.fn();
+    await renderWithProviders(
+      <Sheet visible title="Birthday" onDismiss={onDismiss}>
+        <Text>Content</Text>
+      </Sheet>,
+    );
+    const [, handleBackPress] = addEventListener.mock.lastCall!;
+
+    const isHandled = handleBackPress({ type: 'hardwareBackPress', timeStamp: 0 });
+
+    expect(isHandled).toBe(true);
+    expect(onDismiss).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('ActionSheet', () => {
+  it('is dismissed before the pressed action runs', async () => {
+    const calls: string[] = [];
+    await renderWithProviders(
+      <ActionSheet
+        visible
+        title="Memory"
+        onDismiss={() => calls.push('dismiss')}
+        actions={[{ label: 'Edit', onPress: () => calls.push('edit') }]}
+      />,
+    );
+
+    await userEvent.press(screen.getByRole('button', { name: 'Edit' }));
+
+    expect(calls).toEqual(['dismiss', 'edit']);
+  });
+});
+
+describe('ConfirmDialog', () => {
+  it('ignores the confirm button while loading', async () => {
+    const onConfirm = jest.fn();
+    await renderWithProviders(
+      <ConfirmDialog
+        visible
+        loading
+        title="Delete?"
+        confirmLabel="Delete"
+        onConfirm={onConfirm}
+        onDismiss={jest.fn()}
+      />,
+    );
+
+    await userEvent.press(screen.getByRole('button', { name: 'Delete' }));
+
+    expect(onConfirm).not.toHaveBeenCalled();
+  });
+});
+
+describe('showToast', () => {
+  it('does not call onExpire after the action is pressed', async () => {
+    const onPress = jest.fn();
+    const onExpire = jest.fn();
+    await renderWithProviders(<Text>Screen</Text>);
+    act(() => showToast({ message: 'Deleted', action: { label: 'Undo', onPress }, onExpire }));
+
+    await userEvent.press(screen.getByRole('button', { name: 'Undo' }));
+
+    expect(onPress).toHaveBeenCalledTimes(1);
+    expect(onExpire).not.toHaveBeenCalled();
+  });
+
+  it('calls onExpire when another toast replaces it', () => {
+    const onExpire = jest.fn();
+    showToast({ message: 'Deleted', onExpire });
+
+    showToast({ message: 'Saved' });
+
+    expect(onExpire).toHaveBeenCalledTimes(1);
+  });
+});
