@@ -6,7 +6,7 @@
 WITH own_deliveries AS (
     SELECT address, is_superseded FROM deliveries WHERE deliveries.link_id = @link_id AND deliveries.status <> 'bounced'
 ), candidates AS (
-    SELECT memories.id, memories.title, memories.deliver_at, memories.time_zone,
+    SELECT memories.id, memories.title, memories.deliver_at, memories.time_zone, memories.credit_kind,
         links.key_id, links.token_wrapped, memories.deliver_at <= own_memory.deliver_at AS is_no_later,
         ARRAY(SELECT address FROM own_deliveries) <@ ARRAY(
             SELECT sent.address FROM deliveries AS sent WHERE sent.link_id = links.id AND sent.status <> 'bounced'
@@ -19,7 +19,7 @@ WITH own_deliveries AS (
 )
 SELECT DISTINCT ON (candidates.deliver_at, candidates.id)
     candidates.id, candidates.title, candidates.deliver_at::timestamptz AS deliver_at,
-    candidates.time_zone::text AS time_zone, candidates.key_id, candidates.token_wrapped,
+    candidates.time_zone::text AS time_zone, candidates.credit_kind, candidates.key_id, candidates.token_wrapped,
     candidates.has_same_addresses::boolean AS has_same_addresses, forward.created_at AS forwarded_at
 FROM candidates
 LEFT JOIN deliveries AS forward
@@ -31,7 +31,7 @@ ORDER BY candidates.deliver_at, candidates.id, candidates.has_same_addresses DES
 -- name: ListMemoriesOfForward :many
 SELECT DISTINCT ON (memories.deliver_at, memories.id)
     memories.title, memories.deliver_at::timestamptz AS deliver_at, memories.time_zone::text AS time_zone,
-    links.key_id, links.token_wrapped
+    memories.credit_kind, links.key_id, links.token_wrapped
 FROM deliveries AS own
 JOIN deliveries AS other ON other.request_id = own.request_id AND other.memory_id <> own.memory_id
 JOIN links ON links.id = other.link_id

@@ -3,9 +3,13 @@ package app
 
 import (
 	"context"
+	"errors"
+	"fmt"
 	"net/http"
 
 	"yearpost.app/server/internal/db"
+	"yearpost.app/server/internal/delivery"
+	"yearpost.app/server/internal/events"
 	"yearpost.app/server/internal/httpapi"
 	"yearpost.app/server/internal/platform"
 )
@@ -14,6 +18,9 @@ import (
 type App struct {
 	Handler http.Handler
 	deps    *platform.Dependencies
+	hub     *events.Hub
+	// stopSchedule is set by StartSchedule.
+	stopSchedule func()
 }
 
 // New completes deps with Queries and Jobs, and builds the routes.
@@ -28,17 +35,33 @@ func New(deps *platform.Dependencies) (*App, error) {
 	if err != nil {
 		return nil, err
 	}
-	return &App{Handler: router, deps: deps}, nil
+	hub := events.NewHub(deps.Pool, deps.Logger)
+	httpapi.RegisterEvents(router, deps, hub)
+	httpapi.RegisterSMSReports(router, deps)
+	return &App{Handler: router, deps: deps, hub: hub}, nil
 }
 
-// Start begins the job workers and the event listener.
-func (a *App) Start(ctx context.Context) error { return a.deps.Jobs.Start(context.WithoutCancel(ctx)) }
+// Start begins the job workers. They run until Stop, even if ctx ends first.
+func (a *App) Start(ctx context.Context) error {
+	if err := a.deps.Jobs.Start(context.WithoutCancel(ctx)); err != nil {
+		return fmt.Errorf("start the job workers: %w", err)
+	}
+	return nil
+}
 
-// StartSchedule begins the minute scheduler and the periodic maintenance. Tests call RunPass instead.
-func (a *App) StartSchedule(_ context.Context) error { return nil }
+// RunPass runs one scheduler pass at the clock's time. WaitUntilIdle waits for the sends that it began.
+func (a *App) RunPass(ctx context.Context) error {
+	return delivery.New(a.deps).RunPass(ctx)
+}
 
-// RunPass runs one scheduler pass at the clock's time.
-func (a *App) RunPass(_ context.Context) error { return nil }
-
-// Stop ends the background work and waits for the jobs in progress.
-func (a *App) Stop(ctx context.Context) error { return a.deps.Jobs.Stop(ctx) }
+// Stop ends the background work and waits for the jobs in progress. If ctx ends first, it cancels them.
+func (a *App) Stop(ctx context.Context) error {
+	if a.stopSchedule != nil {
+		a.stopSchedule()
+	}
+	a.hub.Close()
+	if err := a.deps.Jobs.Stop(ctx); err != nil {
+		return errors.Join(fmt.Errorf("stop the job workers: %w", err), a.deps.Jobs.StopAndCancel(context.WithoutCancel(ctx)))
+	}
+	return nil
+}

@@ -11,6 +11,7 @@ import (
 	"github.com/riverqueue/river/riverdriver/riverpgxv5"
 	"github.com/riverqueue/river/rivertype"
 
+	"yearpost.app/server/internal/delivery"
 	"yearpost.app/server/internal/notice"
 	"yearpost.app/server/internal/platform"
 )
@@ -36,6 +37,7 @@ func newJobClient(deps *platform.Dependencies) (*river.Client[pgx.Tx], error) {
 		CompletedJobRetentionPeriod: finishedJobRetention,
 		CancelledJobRetentionPeriod: finishedJobRetention,
 	}
+	delivery.AddWorkers(config, deps)
 	notice.AddWorkers(config, deps)
 	client, err := river.NewClient(riverpgxv5.New(deps.Pool), config)
 	if err != nil {

@@ -16,7 +16,8 @@ import (
 type LinkedMemory struct {
 	Title string
 	// DeliverAt is in the memory's time zone.
-	DeliverAt time.Time
+	DeliverAt  time.Time
+	CreditKind *db.CreditKind
 	// URL is empty for a memory that went to other addresses. Its link would reach their later memories.
 	URL string
 	// ForwardedAt is when the memory was last passed on to the loved one, or nil.
@@ -31,7 +32,7 @@ func (s *Service) ListHeld(ctx context.Context, trusted db.Link) ([]LinkedMemory
 	}
 	memories := make([]LinkedMemory, len(rows))
 	for index, row := range rows {
-		memories[index] = LinkedMemory{Title: row.Title, DeliverAt: convertToZone(row.DeliverAt, row.TimeZone), ForwardedAt: row.ForwardedAt}
+		memories[index] = LinkedMemory{Title: row.Title, DeliverAt: convertToZone(row.DeliverAt, row.TimeZone), CreditKind: row.CreditKind, ForwardedAt: row.ForwardedAt}
 		if row.HasSameAddresses {
 			if memories[index].URL, err = s.buildPageURL(row.KeyID, row.TokenWrapped); err != nil {
 				return nil, err
@@ -54,7 +55,7 @@ func (s *Service) ListForwardedWith(ctx context.Context, recipient db.Link, forw
 		if err != nil {
 			return nil, err
 		}
-		memories[index] = LinkedMemory{Title: row.Title, DeliverAt: convertToZone(row.DeliverAt, row.TimeZone), URL: pageURL}
+		memories[index] = LinkedMemory{Title: row.Title, DeliverAt: convertToZone(row.DeliverAt, row.TimeZone), CreditKind: row.CreditKind, URL: pageURL}
 	}
 	return memories, nil
 }

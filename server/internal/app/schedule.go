@@ -1,0 +1,47 @@
+package app
+
+import (
+	"context"
+	"fmt"
+	"sync"
+
+	"github.com/robfig/cron/v3"
+)
+
+// StartSchedule runs the scheduler pass and the maintenance now, and then periodically until Stop.
+// Tests call RunPass and RunMaintenance instead.
+func (a *App) StartSchedule(ctx context.Context) error {
+	tasks := []struct {
+		name string
+		spec string
+		run  func(context.Context) error
+	}{
+		{"scheduler pass", "* * * * *", a.RunPass},
+		{"maintenance", "@every 5m", a.RunMaintenance},
+	}
+	ctx, cancel := context.WithCancel(context.WithoutCancel(ctx))
+	scheduler := cron.New(cron.WithChain(cron.SkipIfStillRunning(cron.DiscardLogger)))
+	for _, task := range tasks {
+		_, err := scheduler.AddFunc(task.spec, func() {
+			if err := task.run(ctx); err != nil && ctx.Err() == nil {
+				a.deps.Logger.Error("periodic task failed", "task", task.name, "error", err)
+			}
+		})
+		if err != nil {
+			cancel()
+			return fmt.Errorf("schedule the %s: %w", task.name, err)
+		}
+	}
+
+	var firstRuns sync.WaitGroup
+	for _, entry := range scheduler.Entries() {
+		firstRuns.Go(entry.WrappedJob.Run)
+	}
+	scheduler.Start()
+	a.stopSchedule = func() {
+		cancel()
+		<-scheduler.Stop().Done()
+		firstRuns.Wait()
+	}
+	return nil
+}
