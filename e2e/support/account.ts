@@ -8,7 +8,7 @@ import {
   type StreamSecret,
 } from '../../apps/mobile/src/media/dare';
 import { encryptBody } from '../../apps/mobile/src/media/encryptBody';
-import { nodeCipher } from '../../apps/mobile/tools/nodeCipher';
+import { nodeCipher } from '../../apps/mobile/test/services/nodeCipher';
 import type { DevServer } from './devServer';
 import { getDemoMediaPath } from './paths';
 

@@ -3,6 +3,7 @@ package lovedone
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -12,7 +13,10 @@ import (
 	"yearpost.app/server/internal/notice"
 	"yearpost.app/server/internal/platform"
 	"yearpost.app/server/internal/problem"
+	"yearpost.app/server/internal/ratelimit"
 )
+
+var introductionLimit = ratelimit.Limit{Name: "introduction", Max: 10, Window: 24 * time.Hour}
 
 // Introduce sends a trusted contact one message that explains the role: an email, or a text if
 // they have no email. It sends again only after the contact's addresses change.
@@ -38,7 +42,11 @@ func (s *Service) Introduce(ctx context.Context, userID, lovedOneID, trustedCont
 			return problem.New(api.ProblemCodeDisplayNameRequired, "an introduction names the sender")
 		}
 
-		err = tx.MarkTrustedContactIntroduced(ctx, db.MarkTrustedContactIntroducedParams{ID: contact.ID, Now: s.deps.Clock.Now()})
+		now := s.deps.Clock.Now()
+		if err := ratelimit.Consume(ctx, tx.Queries, introductionLimit, userID.String(), now); err != nil {
+			return err
+		}
+		err = tx.MarkTrustedContactIntroduced(ctx, db.MarkTrustedContactIntroducedParams{ID: contact.ID, Now: now})
 		if err != nil {
 			return err
 		}
