@@ -44,9 +44,10 @@ type command struct {
 }
 
 var commands = map[string]command{
-	"serve":      {run: serve, failureCode: exitFailure},
-	"migrate":    {run: migrate, failureCode: exitFailure},
-	"rotate-key": {run: rotateKey, failureCode: exitFailure},
+	"serve":          {run: serve, failureCode: exitFailure},
+	"migrate":        {run: migrate, failureCode: exitFailure},
+	"rotate-key":     {run: rotateKey, failureCode: exitFailure},
+	"verify-storage": {run: verifyStorage, failureCode: exitFailure},
 }
 
 func main() {

@@ -2,9 +2,13 @@ package main
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"log/slog"
 
+	"github.com/google/uuid"
+
+	"yearpost.app/server/internal/blob"
 	"yearpost.app/server/internal/config"
 	"yearpost.app/server/internal/database"
 	"yearpost.app/server/internal/logging"
@@ -46,6 +50,34 @@ func rotateKey(ctx context.Context, process process) error {
 		deps.Keyring.CurrentKeyID(), rotation.RewrappedCount, rotation.RemainingCount)
 	if rotation.RemainingCount > 0 {
 		return fmt.Errorf("%d values still need another secret; keep EXTRA_KEY_SECRETS and run the command again", rotation.RemainingCount)
+	}
+	return nil
+}
+
+func verifyStorage(ctx context.Context, process process) error {
+	settings, err := config.Load[config.Storage](process.environment)
+	if err != nil {
+		return err
+	}
+	deps, err := openDependencies(ctx, settings.Keys, logging.New(process.stderr, slog.LevelInfo))
+	if err != nil {
+		return err
+	}
+	defer deps.Pool.Close()
+	if deps.Blobs, err = blob.NewFileStore(settings.BlobDirectory); err != nil {
+		return err
+	}
+	damagedIDs := map[uuid.UUID]bool{}
+	memoryCount, err := maintenance.New(deps).VerifyStorage(ctx, func(damage maintenance.Damage) {
+		damagedIDs[damage.MemoryID] = true
+		fmt.Fprintf(process.stdout, "memory %s: %s: %v\n", damage.MemoryID, damage.Object, damage.Cause)
+	})
+	if err != nil {
+		return err
+	}
+	fmt.Fprintf(process.stdout, "Memories: %d checked, %d damaged.\n", memoryCount, len(damagedIDs))
+	if len(damagedIDs) > 0 {
+		return errors.New("storage is damaged; restore the named objects from a backup")
 	}
 	return nil
 }

@@ -5,7 +5,6 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -83,13 +82,4 @@ func mapMissingUser(err error) error {
 func ParseEmailField(text string) (string, error) {
 	email, err := address.NormalizeEmail(text)
 	return email, problem.ForField("email", err)
-}
-
-// DeleteExpired deletes the expired codes, sessions and rate limit windows.
-func (s *Service) DeleteExpired(ctx context.Context) error {
-	return errors.Join(
-		s.deps.Queries.DeleteExpiredVerificationCodes(ctx, s.deps.Clock.Now()),
-		s.deps.Queries.DeleteExpiredSessions(ctx, time.Now()),
-		s.deps.Queries.DeleteExpiredRateLimits(ctx, time.Now()),
-	)
 }

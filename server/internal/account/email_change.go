@@ -66,9 +66,8 @@ func (s *Service) changeEmail(ctx context.Context, tx platform.Transaction, user
 	if err != nil {
 		return fmt.Errorf("store the email address: %w", err)
 	}
-	err = tx.DeleteVerificationCodesOfUser(ctx, db.DeleteVerificationCodesOfUserParams{Email: *previous.Email, UserID: userID})
-	if err != nil {
-		return fmt.Errorf("delete the codes of the previous address: %w", err)
+	if err := deleteCodes(ctx, tx.Queries, previous); err != nil {
+		return err
 	}
 	return notice.EnqueueEmail(ctx, s.deps, tx.Tx, *previous.Email, buildEmailChangedEmail(email))
 }
