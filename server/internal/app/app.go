@@ -11,6 +11,7 @@ import (
 	"yearpost.app/server/internal/delivery"
 	"yearpost.app/server/internal/events"
 	"yearpost.app/server/internal/httpapi"
+	"yearpost.app/server/internal/openpage"
 	"yearpost.app/server/internal/platform"
 )
 
@@ -38,6 +39,8 @@ func New(deps *platform.Dependencies) (*App, error) {
 	hub := events.NewHub(deps.Pool, deps.Logger)
 	httpapi.RegisterEvents(router, deps, hub)
 	httpapi.RegisterSMSReports(router, deps)
+	openpage.Register(router, deps)
+	router.Use(openpage.ServeNotFound)
 	return &App{Handler: router, deps: deps, hub: hub}, nil
 }
 
