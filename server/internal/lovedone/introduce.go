@@ -42,11 +42,10 @@ func (s *Service) Introduce(ctx context.Context, userID, lovedOneID, trustedCont
 			return problem.New(api.ProblemCodeDisplayNameRequired, "an introduction names the sender")
 		}
 
-		now := s.deps.Clock.Now()
-		if err := ratelimit.Consume(ctx, tx.Queries, introductionLimit, userID.String(), now); err != nil {
+		if err := ratelimit.Consume(ctx, tx.Queries, introductionLimit, userID.String(), time.Now()); err != nil {
 			return err
 		}
-		err = tx.MarkTrustedContactIntroduced(ctx, db.MarkTrustedContactIntroducedParams{ID: contact.ID, Now: now})
+		err = tx.MarkTrustedContactIntroduced(ctx, db.MarkTrustedContactIntroducedParams{ID: contact.ID, Now: s.deps.Clock.Now()})
 		if err != nil {
 			return err
 		}

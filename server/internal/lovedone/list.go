@@ -8,6 +8,7 @@ import (
 
 	"yearpost.app/server/api"
 	"yearpost.app/server/internal/db"
+	"yearpost.app/server/internal/delivery"
 	"yearpost.app/server/internal/problem"
 	"yearpost.app/server/internal/schedule"
 )
@@ -58,10 +59,15 @@ func (s *Service) query(ctx context.Context, userID uuid.UUID, lovedOneID *uuid.
 	for _, row := range contactRows {
 		contacts[row.LovedOneID] = append(contacts[row.LovedOneID], convertTrustedContact(row, user))
 	}
+	heldCounts, err := delivery.CountHeld(ctx, queries, ids)
+	if err != nil {
+		return nil, err
+	}
 
 	lovedOnes := make([]api.LovedOne, len(rows))
 	for index, row := range rows {
 		lovedOnes[index] = convertLovedOne(row, contacts[row.LovedOne.ID], schedule.ToLocal(now, zone))
+		lovedOnes[index].HeldCount = heldCounts[row.LovedOne.ID]
 	}
 	return lovedOnes, nil
 }
