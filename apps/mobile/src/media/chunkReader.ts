@@ -1,4 +1,5 @@
-import type { ChunkBody, Services } from '../services';
+import type { ChunkBody } from '../services/chunkTransport';
+import type { Services } from '../services/services';
 import { encryptPackages, PACKAGE_SIZE, PAYLOAD_SIZE } from './dare';
 import type { LocalFile } from './localMedia';
 import { applyRedactions, redactionsSchema, type Redaction } from './mp4/redactions';

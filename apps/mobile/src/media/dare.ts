@@ -2,7 +2,7 @@
  * Writes the DARE 2.0 format (https://github.com/minio/sio/blob/master/DARE.md): a sequence of
  * packages, each a 16-byte header, up to 64 KiB of AES-256-GCM ciphertext and a 16-byte tag.
  */
-import type { Cipher } from '../services';
+import type { Cipher } from '../services/cipher';
 import { createView } from './bytes';
 
 export const PAYLOAD_SIZE = 65_536;

@@ -1,5 +1,5 @@
 import type { components } from '../api/schema';
-import type { Cipher } from '../services';
+import type { Cipher } from '../services/cipher';
 import { createStreamSecret, encryptPackages } from './dare';
 
 type EncryptedBody = components['schemas']['EncryptedBody'];

@@ -1,4 +1,5 @@
-import type { PickedFile, RecordedFile } from '../services';
+import type { PickedFile } from '../services/mediaPicker';
+import type { RecordedFile } from '../services/recorder';
 import type { ByteSource } from './bytes';
 import { importThumbnail } from './importPhoto';
 import type { ImportSession } from './importSession';

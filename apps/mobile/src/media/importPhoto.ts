@@ -1,4 +1,4 @@
-import type { JpegOptions } from '../services';
+import type { JpegOptions } from '../services/imageEncoder';
 import type { ImportSession } from './importSession';
 import { stripJpegMetadata } from './jpeg/stripJpegMetadata';
 import type { IdentifiedFile, LocalMedia } from './localMedia';

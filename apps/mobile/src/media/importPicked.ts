@@ -1,4 +1,4 @@
-import type { PickedFile } from '../services';
+import type { PickedFile } from '../services/mediaPicker';
 import { importVideo } from './importMp4';
 import { importPhoto } from './importPhoto';
 import { ImportSession, type ImportServices } from './importSession';

@@ -1,6 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 
-import type { Services } from '../services';
+import type { Services } from '../services/services';
 import type { ByteSource } from './bytes';
 import { createStreamSecret } from './dare';
 import type { LocalFile, LocalMedia } from './localMedia';

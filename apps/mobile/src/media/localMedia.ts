@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { components } from '../api/schema';
-import type { FileStore } from '../services';
+import type { FileStore } from '../services/files';
 
 type MediaDeclaration = components['schemas']['MediaDeclaration'];
 

@@ -1,4 +1,5 @@
-import type { RecordingProgress, Services } from '../services';
+import type { RecordingProgress } from '../services/recorder';
+import type { Services } from '../services/services';
 import { importRecording } from './importMp4';
 import { ImportSession, type ImportServices } from './importSession';
 import type { LocalMedia } from './localMedia';

@@ -1,5 +1,5 @@
 import type { components } from '../api/schema';
-import type { ChunkBody } from '../services';
+import type { ChunkBody } from '../services/chunkTransport';
 import {
   CHUNK_SIZE,
   createChunkReader,

@@ -1,4 +1,5 @@
-import type { SecureStorage, Services } from '../services';
+import type { Services } from '../services/services';
+import type { SecureStorage } from '../services/storage';
 import { concatBytes } from './bytes';
 import { KEY_SIZE, NONCE_SIZE } from './dare';
 

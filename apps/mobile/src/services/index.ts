@@ -9,7 +9,12 @@ export type { FileStore } from './files';
 export type { ImageEncoder, JpegOptions } from './imageEncoder';
 export type { MediaPicker, PickedFile, PickRequest } from './mediaPicker';
 export type { NetworkStatus } from './network';
-export type { PermissionName, Permissions, PermissionStatus } from './permissions';
+export type {
+  PermissionName,
+  PermissionOutcome,
+  Permissions,
+  PermissionStatus,
+} from './permissions';
 export type { RecordedFile, Recorder, RecorderListener, RecordingProgress } from './recorder';
 export type { Services } from './services';
 export { ServicesProvider, useServices } from './ServicesProvider';

@@ -1,7 +1,7 @@
 import { Buffer } from 'node:buffer';
 import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
 
-import type { Cipher } from '../../src/services';
+import type { Cipher } from '../../src/services/cipher';
 
 const ALGORITHM = 'aes-256-gcm';
 

@@ -1,34 +1,19 @@
-import type { AudioPlayer } from '../../../src/services';
+import { createExclusivePlayer, type AudioPlayer } from '../../../src/services/audioPlayer';
 
 export function createHtmlAudioPlayer(): AudioPlayer {
-  let endActivePlayback: (() => void) | undefined;
-  return {
-    async play(uri, listener) {
-      const audio = new Audio(uri);
-      await audio.play();
-      endActivePlayback?.();
-
-      const isActive = (): boolean => endActivePlayback === endPlayback;
-      const endPlayback = (): void => {
-        if (isActive()) {
-          endActivePlayback = undefined;
-          audio.ontimeupdate = null;
-          audio.pause();
-          listener.onEnd();
-        }
-      };
-      endActivePlayback = endPlayback;
-      audio.ontimeupdate = () => listener.onProgress(audio.currentTime * 1000);
-      audio.onended = endPlayback;
-      audio.onerror = endPlayback;
-      return {
-        pause: async () => audio.pause(),
-        resume: async () => (isActive() ? audio.play() : undefined),
-        async seek(positionMs) {
-          audio.currentTime = positionMs / 1000;
-        },
-        stop: async () => endPlayback(),
-      };
-    },
-  };
+  return createExclusivePlayer(async (uri, listener) => {
+    const audio = new Audio(uri);
+    await audio.play();
+    audio.ontimeupdate = () => listener.onProgress(audio.currentTime * 1000);
+    audio.onended = () => listener.onEnd();
+    audio.onerror = () => listener.onEnd();
+    return {
+      pause: async () => audio.pause(),
+      resume: () => audio.play(),
+      async seek(positionMs) {
+        audio.currentTime = positionMs / 1000;
+      },
+      stop: async () => audio.pause(),
+    };
+  });
 }

@@ -1,5 +1,9 @@
 import type { DeviceContact } from '../../../src/services/contacts';
-import type { PermissionName, PermissionStatus } from '../../../src/services/permissions';
+import type {
+  PermissionName,
+  PermissionOutcome,
+  PermissionStatus,
+} from '../../../src/services/permissions';
 
 /** The localStorage key of the JSON that browser tests write to simulate a device. */
 export const DEVICE_SETTINGS_KEY = 'device';
@@ -10,7 +14,7 @@ export interface DeviceSettings {
   /** A permission that is absent is undetermined. */
   permissions?: Partial<Record<PermissionName, PermissionStatus>>;
   /** The answer to a permission prompt. The default is `granted`. */
-  promptOutcome?: 'granted' | 'denied';
+  promptOutcome?: PermissionOutcome;
   /** Makes every write of a file or of a key-value item fail. */
   isStorageFull?: boolean;
 }
