@@ -1,10 +1,23 @@
-import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  skipToken,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { callApi } from './client';
 import type { ListQuery } from './hookTypes';
 import { useListQuery } from './pagination';
 import { queryKeys } from './queryKeys';
-import type { Memory, MemoryCounts, MemorySummary, MemoryView, RecipientLink } from './types';
+import type {
+  Memory,
+  MemoryCounts,
+  MemoryPage,
+  MemorySummary,
+  MemoryView,
+  RecipientLink,
+} from './types';
 
 /** Half the minimum lifetime of the signed addresses in a memory. */
 const MEMORY_REFETCH_INTERVAL_MS = 30 * 60_000;
@@ -26,13 +39,28 @@ export function getMemory(memoryId: string, signal?: AbortSignal): Promise<Memor
   return callApi('get', '/memories/{memoryId}', { path: { memoryId }, signal });
 }
 
+/** A scheduled memory is also fetched again at the moment that it locks. */
+function getRefetchIntervalMs(memory: Memory | undefined): number {
+  const editableForMs = (memory?.editableForSec ?? 0) * 1000;
+  return Math.min(editableForMs || Infinity, MEMORY_REFETCH_INTERVAL_MS);
+}
+
 /** The query is disabled while `memoryId` is undefined. */
 export function useMemory(memoryId: string | undefined): UseQueryResult<Memory> {
   return useQuery({
     queryKey: queryKeys.memory(memoryId ?? ''),
     queryFn: memoryId ? ({ signal }) => getMemory(memoryId, signal) : skipToken,
-    refetchInterval: MEMORY_REFETCH_INTERVAL_MS,
+    refetchInterval: ({ state }) => getRefetchIntervalMs(state.data),
   });
+}
+
+/** Returns what a cached list holds about a memory. */
+export function useCachedMemorySummary(memoryId: string): MemorySummary | undefined {
+  return useQueryClient()
+    .getQueriesData<InfiniteData<MemoryPage>>({ queryKey: queryKeys.memoryLists })
+    .flatMap(([, list]) => list?.pages ?? [])
+    .flatMap((page) => page.items)
+    .find(({ id }) => id === memoryId);
 }
 
 export function useRecipientLink(memoryId: string): UseQueryResult<RecipientLink> {
