@@ -5,6 +5,7 @@ import (
 
 	"yearpost.app/server/api"
 	"yearpost.app/server/internal/delivery"
+	"yearpost.app/server/internal/memory"
 )
 
 func (h *handlers) ForwardHeldMemories(ctx context.Context, request api.ForwardHeldMemoriesRequestObject) (api.ForwardHeldMemoriesResponseObject, error) {
@@ -13,4 +14,20 @@ func (h *handlers) ForwardHeldMemories(ctx context.Context, request api.ForwardH
 	}
 	response, err := h.getLovedOneResponse(ctx, request.LovedOneID)
 	return api.ForwardHeldMemories200JSONResponse{LovedOneJSONResponse: response}, err
+}
+
+func (h *handlers) ResendMemory(ctx context.Context, request api.ResendMemoryRequestObject) (api.ResendMemoryResponseObject, error) {
+	if err := delivery.New(h.deps).Resend(ctx, getUserID(ctx), request.MemoryID); err != nil {
+		return nil, err
+	}
+	result, err := memory.New(h.deps).Get(ctx, getUserID(ctx), request.MemoryID)
+	return api.ResendMemory200JSONResponse{MemoryJSONResponse: api.MemoryJSONResponse(result)}, err
+}
+
+func (h *handlers) ForwardMemory(ctx context.Context, request api.ForwardMemoryRequestObject) (api.ForwardMemoryResponseObject, error) {
+	if err := delivery.New(h.deps).ForwardAsSender(ctx, getUserID(ctx), request.MemoryID, request.Body.ID, request.Body.To); err != nil {
+		return nil, err
+	}
+	result, err := memory.New(h.deps).Get(ctx, getUserID(ctx), request.MemoryID)
+	return api.ForwardMemory200JSONResponse{MemoryJSONResponse: api.MemoryJSONResponse(result)}, err
 }
