@@ -46,6 +46,7 @@ type command struct {
 var commands = map[string]command{
 	"serve":          {run: serve, failureCode: exitFailure},
 	"migrate":        {run: migrate, failureCode: exitFailure},
+	"ingest-bounce":  {run: ingestBounce, maxArguments: 1, failureCode: exitTemporaryFailure},
 	"rotate-key":     {run: rotateKey, failureCode: exitFailure},
 	"verify-storage": {run: verifyStorage, failureCode: exitFailure},
 }

@@ -89,7 +89,7 @@ func TestPasswordChangeIsAnnouncedByEmail(t *testing.T) {
 
 	setPassword(user, password).RequireStatus(http.StatusOK)
 
-	require.NoError(t, server.App.WaitUntilIdle(t.Context()))
+	server.WaitUntilIdle()
 	messages := server.Outbox.MessagesTo(user.Email)
 	require.Len(t, messages, 1)
 	require.Equal(t, "Your Yearpost password was changed", messages[0].Subject)

@@ -81,7 +81,7 @@ func TestEmailChangeNotifiesTheOldAddress(t *testing.T) {
 
 	changeEmail(server, user, newEmail).RequireStatus(http.StatusOK)
 
-	require.NoError(t, server.App.WaitUntilIdle(t.Context()))
+	server.WaitUntilIdle()
 	messages := server.Outbox.MessagesTo(user.Email)
 	require.Len(t, messages, 1)
 	require.Contains(t, messages[0].Text, "now uses "+newEmail)
@@ -104,7 +104,7 @@ func TestEmailChangeNeedsTheRightCode(t *testing.T) {
 	user := server.NewUser()
 	requestEmailChange(user, newEmail).RequireStatus(http.StatusOK)
 
-	verifyEmailChange(user, newEmail, getWrongCode(server.GetLastCode(newEmail))).RequireProblem(api.ProblemCodeCodeWrong)
+	verifyEmailChange(user, newEmail, testkit.GetWrongCode(server.GetLastCode(newEmail))).RequireProblem(api.ProblemCodeCodeWrong)
 
 	require.Equal(t, user.Email, testkit.Decode[api.User](user.Get("/me")).Email)
 }

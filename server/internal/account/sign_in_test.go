@@ -20,13 +20,6 @@ func requestCode(server *testkit.Server, typedEmail string) *testkit.Response {
 	return server.NewClient().Post("/auth/code/request", api.RequestSignInCodeJSONRequestBody{Email: typedEmail})
 }
 
-func getWrongCode(code string) string {
-	if code == "000000" {
-		return "000001"
-	}
-	return "000000"
-}
-
 // callConcurrently returns the sorted statuses of count simultaneous calls.
 func callConcurrently(count int, call func() *testkit.Response) []int {
 	statuses := make([]int, count)
@@ -168,7 +161,7 @@ func TestCodeOfAnotherAddressIsRefused(t *testing.T) {
 
 func useUpAttempts(server *testkit.Server, code string, attemptCount int) {
 	for range attemptCount {
-		server.VerifySignInCode(email, getWrongCode(code)).RequireProblem(api.ProblemCodeCodeWrong)
+		server.VerifySignInCode(email, testkit.GetWrongCode(code)).RequireProblem(api.ProblemCodeCodeWrong)
 	}
 }
 
@@ -201,7 +194,7 @@ func TestNewCodeHasItsOwnAttempts(t *testing.T) {
 func TestConcurrentGuessesShareTheFiveAttempts(t *testing.T) {
 	t.Parallel()
 	server := testkit.NewServer(t)
-	wrongCode := getWrongCode(server.RequestSignInCode(email))
+	wrongCode := testkit.GetWrongCode(server.RequestSignInCode(email))
 
 	statuses := callConcurrently(12, func() *testkit.Response { return server.VerifySignInCode(email, wrongCode) })
 
@@ -218,7 +211,7 @@ func TestResponsesDoNotRevealAnAccount(t *testing.T) {
 		return []string{
 			string(server.VerifySignInCode(address, "123456").Body),
 			string(requestCode(server, address).Body),
-			string(server.VerifySignInCode(address, getWrongCode(server.GetLastCode(address))).Body),
+			string(server.VerifySignInCode(address, testkit.GetWrongCode(server.GetLastCode(address))).Body),
 			string(signInWithPassword(server, address, "a wrong password").Body),
 			string(requestEmailChange(server.NewUser(), address).Body),
 		}

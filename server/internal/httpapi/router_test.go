@@ -1,6 +1,7 @@
 package httpapi_test
 
 import (
+	"log/slog"
 	"net/http"
 	"strings"
 	"testing"
@@ -8,6 +9,8 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"yearpost.app/server/api"
+	"yearpost.app/server/internal/httpapi"
+	"yearpost.app/server/internal/platform"
 	"yearpost.app/server/testkit"
 )
 
@@ -46,4 +49,15 @@ func TestOversizedJSONBodyIsRefused(t *testing.T) {
 	response := server.NewClient().Post("/auth/code/request", map[string]any{"email": strings.Repeat("a", 130<<10)})
 
 	response.RequireProblem(api.ProblemCodeBodyTooLarge)
+}
+
+func TestReadinessFailsWithoutTheDatabase(t *testing.T) {
+	t.Parallel()
+	pool := testkit.OpenPool(t, testkit.NewDatabaseURL(t))
+	router, err := httpapi.NewRouter(&platform.Dependencies{Pool: pool, Logger: slog.New(slog.DiscardHandler)})
+	require.NoError(t, err)
+	pool.Close()
+
+	require.HTTPStatusCode(t, router.ServeHTTP, http.MethodGet, "/readyz", nil, http.StatusServiceUnavailable)
+	require.HTTPStatusCode(t, router.ServeHTTP, http.MethodGet, "/healthz", nil, http.StatusOK)
 }
