@@ -3,8 +3,9 @@ import { useStore } from 'zustand';
 
 import { useUserId } from '../../api/session';
 import { useServices, type Services } from '../../services';
+import type { Draft } from './draft';
 import { createDraftRepository } from './draftRepository';
-import { DraftStore } from './draftStore';
+import { DraftStore, type SaveStatus } from './draftStore';
 
 /** Stores live outside the React tree, so unsaved words outlive a sign-out or a render error. */
 const storesByServices = new WeakMap<Services, Map<string, DraftStore>>();
@@ -29,4 +30,16 @@ export function useLoadDrafts(): boolean {
     store.load();
   }, [store]);
   return useStore(store.state, (state) => state.isLoaded);
+}
+
+/** Subscribes to one field, so that a change to another field causes no render. */
+export function useDraftField<Field extends keyof Draft>(
+  draftId: string,
+  field: Field,
+): Draft[Field] | undefined {
+  return useStore(useDraftStore().state, (state) => state.entries.get(draftId)?.draft[field]);
+}
+
+export function useSaveStatus(draftId: string): SaveStatus | undefined {
+  return useStore(useDraftStore().state, (state) => state.entries.get(draftId)?.saveStatus);
 }

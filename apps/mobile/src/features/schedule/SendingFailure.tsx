@@ -1,0 +1,122 @@
+import { useNavigation } from '@react-navigation/native';
+import { onlineManager } from '@tanstack/react-query';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorText } from '../../api/errorText';
+import { isApiError, isTransientError } from '../../api/errors';
+import { Button, Text } from '../../components';
+import { detachDraft } from '../drafts/draft';
+import { useDraftStore } from '../drafts/useDraftStore';
+import { DraftScheduleSheet } from './DraftScheduleSheet';
+import { SendingStatus } from './SendingStatus';
+import { MissingMediaError } from './submitDraft';
+
+interface Recovery {
+  title: string;
+  message: string;
+  action: { label: string; onPress(): void };
+}
+
+interface SendingFailureProps {
+  draftId: string;
+  error: unknown;
+  onRetry(): void;
+}
+
+/** Explains a failed submission and offers the step that resolves it. */
+export function SendingFailure({ draftId, error, onRetry }: SendingFailureProps): ReactElement {
+  const { t } = useTranslation(['schedule', 'common']);
+  const navigation = useNavigation();
+  const store = useDraftStore();
+  const isDateRefused = isApiError(error, 'date_too_soon', 'date_too_far');
+  const isCreditMissing = isApiError(error, 'credit_required');
+  const [isSheetOpen, setIsSheetOpen] = useState(isCreditMissing);
+
+  useEffect(() => {
+    if (isApiError(error, 'credit_required')) {
+      navigation.navigate('StoreModal', { missingKind: error.problem?.creditKind ?? 'long' });
+    }
+  }, [error, navigation]);
+
+  useEffect(
+    () => onlineManager.subscribe((isOnline) => isOnline && isTransientError(error) && onRetry()),
+    [error, onRetry],
+  );
+
+  function removeMissingMedia(mediaIds: string[]): void {
+    store.update(draftId, ({ media }) => ({
+      media: media.filter(({ id }) => !mediaIds.includes(id)),
+    }));
+    navigation.goBack();
+  }
+
+  function keepAsNewDraft(): void {
+    store.update(draftId, detachDraft);
+    navigation.goBack();
+  }
+
+  function getRecovery(): Recovery {
+    const chooseDate = { label: t('sending.chooseDate'), onPress: () => setIsSheetOpen(true) };
+    if (isDateRefused) {
+      return {
+        title: t('sending.dateTitle'),
+        message: t('sending.dateMessage'),
+        action: chooseDate,
+      };
+    }
+    if (isCreditMissing) {
+      return {
+        title: t('sending.creditTitle'),
+        message: t('sending.creditMessage'),
+        action: chooseDate,
+      };
+    }
+    if (error instanceof MissingMediaError) {
+      return {
+        title: t('sending.missingTitle'),
+        message: t('sending.missingMessage', { count: error.mediaIds.length }),
+        action: {
+          label: t('sending.removeMissing'),
+          onPress: () => removeMissingMedia(error.mediaIds),
+        },
+      };
+    }
+    if (
+      isApiError(error, 'memory_locked', 'memory_already_sent', 'memory_cancelled', 'not_found')
+    ) {
+      return {
+        title: t('sending.closedTitle'),
+        message: t('sending.closedMessage', { reason: getErrorText(error) }),
+        action: { label: t('sending.keepAsNew'), onPress: keepAsNewDraft },
+      };
+    }
+    return {
+      title: t('sending.failedTitle'),
+      message: getErrorText(error),
+      action: { label: t('common:retry'), onPress: onRetry },
+    };
+  }
+
+  const { title, message, action } = getRecovery();
+  return (
+    <SendingStatus
+      title={title}
+      message={message}
+      detail={
+        <Text variant="caption" color="success" align="center">
+          {t(isTransientError(error) ? 'sending.resumeHint' : 'sending.safeHint')}
+        </Text>
+      }
+    >
+      <Button variant="accent" {...action} />
+      <Button variant="text" label={t('sending.back')} onPress={navigation.goBack} />
+      <DraftScheduleSheet
+        draftId={draftId}
+        visible={isSheetOpen}
+        onConfirm={onRetry}
+        onDismiss={() => setIsSheetOpen(false)}
+      />
+    </SendingStatus>
+  );
+}

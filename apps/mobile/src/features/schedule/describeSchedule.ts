@@ -1,0 +1,45 @@
+import type { Credits, LovedOne, Quote, ScheduleOption } from '../../api/types';
+import { i18n } from '../../i18n';
+import { formatDate } from '../../i18n/format';
+
+const t = i18n.getFixedT(null, 'schedule');
+
+/** Returns an option's date with the loved one's age on that day. */
+export function describeOption({ kind, localDateTime, age }: ScheduleOption): string {
+  const date = formatDate(localDateTime);
+  if (age === undefined || kind === 'eighteenth_birthday') {
+    return date;
+  }
+  return t(kind === 'next_birthday' ? 'option.withBirthdayAge' : 'option.withAge', { date, age });
+}
+
+/** Returns which credit the date uses or lacks. `credits` is undefined until it has loaded. */
+export function describeCredit(quote: Quote, credits: Credits | undefined): string {
+  if (quote.keepsCredit) {
+    return t('credit.keeps');
+  }
+  if (quote.creditKind === null) {
+    return t(`credit.missing_${quote.range}`);
+  }
+  const count = credits?.[quote.creditKind];
+  return count
+    ? t(`credit.uses_${quote.creditKind}`, { count })
+    : t(`credit.usesOne_${quote.creditKind}`);
+}
+
+/** Returns who receives a memory for `lovedOne`, and how. */
+export function describeRoute(lovedOne: LovedOne): string {
+  const { name, email, noDirectContact, trustedContacts } = lovedOne;
+  if (noDirectContact) {
+    const [first = '', second] = trustedContacts.map((contact) =>
+      contact.isSender ? t('route.you') : contact.name,
+    );
+    return second
+      ? t('route.trustedPair', { name, first, second })
+      : t('route.trusted', { name, first });
+  }
+  if (!email) {
+    return t('route.sms', { name });
+  }
+  return t('route.email', { name });
+}
