@@ -11,7 +11,8 @@ import (
 
 type cardPage struct {
 	Path      string
-	URL       string
+	URLPrefix string
+	Token     string
 	Code      qrcode.Code
 	Date      string
 	PurgeDate string
@@ -33,7 +34,8 @@ func (h *handlers) showCard(c *gin.Context) error {
 	}
 	page := cardPage{
 		Path:      visit.Path,
-		URL:       link.BuildPageURL(h.deps.PublicURL, token),
+		URLPrefix: link.BuildPageURL(h.deps.PublicURL, ""),
+		Token:     token,
 		Date:      visit.formatDate(*visit.Memory.DeliverAt),
 		PurgeDate: visit.formatPurgeDate(),
 		IsOpen:    visit.isOpen(),
@@ -41,7 +43,7 @@ func (h *handlers) showCard(c *gin.Context) error {
 	if page.IsOpen {
 		page.SenderName, page.RecipientName = visit.SenderName, visit.RecipientName
 	}
-	if page.Code, err = qrcode.Encode(page.URL); err != nil {
+	if page.Code, err = qrcode.Encode(link.BuildPageURL(h.deps.PublicURL, token)); err != nil {
 		return err
 	}
 	return writePage(c, http.StatusOK, cardTemplate, page)

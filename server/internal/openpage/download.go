@@ -7,6 +7,7 @@ import (
 	"net/http"
 	"net/url"
 	"slices"
+	"strings"
 	"time"
 
 	"github.com/gin-gonic/gin"
@@ -70,7 +71,7 @@ func (h *handlers) streamArchive(c *gin.Context, name string, addEntries func(*a
 // addMemory adds a memory's page, text and files. directory is "" or one component ending in "/".
 func (h *handlers) addMemory(ctx context.Context, writer *archive.Writer, directory string, content memoryContent, replies []api.Reply) error {
 	writtenAt := content.Memory.WrittenAt.In(content.Zone)
-	letter := buildLetter(content, content.describeWriting(time.Time{}), buildOfflineLinks)
+	letter := buildLetter(content, time.Time{}, buildOfflineLinks)
 	stylePath := styleDirectory
 	if directory != "" {
 		stylePath = "../" + styleDirectory
@@ -87,7 +88,7 @@ func (h *handlers) addMemory(ctx context.Context, writer *archive.Writer, direct
 		return err
 	}
 	text := fmt.Sprintf("%s\n\nFrom %s, for %s\n%s\n\n%s\n",
-		letter.Title, letter.SenderName, letter.RecipientName, letter.WrittenLine, richtext.RenderText(content.Body))
+		letter.Title, letter.SenderName, letter.RecipientName, strings.Join(letter.WrittenPhrases, " "), richtext.RenderText(content.Body))
 	if err := writer.AddDocument(directory+archive.SanitizeName(letter.Title)+".txt", writtenAt, []byte(text)); err != nil {
 		return err
 	}

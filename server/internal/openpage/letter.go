@@ -3,6 +3,7 @@ package openpage
 import (
 	"fmt"
 	"html/template"
+	"strings"
 	"time"
 	"unicode/utf8"
 
@@ -28,12 +29,13 @@ type letterView struct {
 	HasLongTitle  bool
 	SenderName    string
 	RecipientName string
-	WrittenLine   string
-	Stamp         stampView
-	Body          template.HTML
-	Photos        []mediaView
-	Voices        []mediaView
-	Videos        []mediaView
+	// WrittenPhrases form one line, which breaks only between them.
+	WrittenPhrases []string
+	Stamp          stampView
+	Body           template.HTML
+	Photos         []mediaView
+	Voices         []mediaView
+	Videos         []mediaView
 }
 
 type stampView struct {
@@ -88,14 +90,14 @@ func (m memoryContent) listFiles() []mediaFile {
 	return files
 }
 
-func buildLetter(content memoryContent, writtenLine string, buildLinks func(mediaFile) mediaLinks) letterView {
+func buildLetter(content memoryContent, readAt time.Time, buildLinks func(mediaFile) mediaLinks) letterView {
 	letter := letterView{
-		Title:         content.Memory.Title,
-		HasLongTitle:  utf8.RuneCountInString(content.Memory.Title) > longTitleLength,
-		SenderName:    content.SenderName,
-		RecipientName: content.RecipientName,
-		WrittenLine:   writtenLine,
-		Stamp:         content.buildStamp(),
+		Title:          content.Memory.Title,
+		HasLongTitle:   utf8.RuneCountInString(content.Memory.Title) > longTitleLength,
+		SenderName:     content.SenderName,
+		RecipientName:  content.RecipientName,
+		WrittenPhrases: content.describeWriting(readAt),
+		Stamp:          content.buildStamp(),
 	}
 	if content.Body.HasText() {
 		letter.Body = richtext.RenderHTML(content.Body)
@@ -130,21 +132,23 @@ func buildMediaView(file mediaFile, links mediaLinks) mediaView {
 	return view
 }
 
-// describeWriting returns "Written 10 January 2027, 14 years ago, when Mia was 3" for a reader at
-// readAt. A zero readAt leaves out the interval, for a copy that may be read at any time.
-func (s memorySummary) describeWriting(readAt time.Time) string {
+// describeWriting returns "Written 10 January 2027," and "14 years ago, when Mia was 3" for a reader
+// at readAt. A zero readAt leaves out the interval, for a copy that may be read at any time.
+func (s memorySummary) describeWriting(readAt time.Time) []string {
 	writtenAt := s.toLocal(*s.Memory.WrittenAt)
-	line := "Written " + message.FormatDate(writtenAt)
+	var details []string
 	if interval := formatInterval(writtenAt, s.toLocal(readAt)); interval != "" {
-		line += ", " + interval + " ago"
+		details = append(details, interval+" ago")
 	}
 	birthday := schedule.NewBirthday(s.BirthdayMonth, s.BirthdayDay, s.BirthdayYear)
-	switch age := birthday.GetAge(writtenAt); {
-	case age == nil || *age >= adultAge:
-		return line
-	case *age == 0:
-		return fmt.Sprintf("%s, when %s was a baby", line, s.RecipientName)
-	default:
-		return fmt.Sprintf("%s, when %s was %d", line, s.RecipientName, *age)
+	if age := birthday.GetAge(writtenAt); age != nil && *age == 0 {
+		details = append(details, fmt.Sprintf("when %s was a baby", s.RecipientName))
+	} else if age != nil && *age < adultAge {
+		details = append(details, fmt.Sprintf("when %s was %d", s.RecipientName, *age))
 	}
+	date := "Written " + message.FormatDate(writtenAt)
+	if len(details) == 0 {
+		return []string{date}
+	}
+	return []string{date + ",", strings.Join(details, ", ")}
 }

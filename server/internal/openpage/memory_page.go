@@ -58,7 +58,7 @@ func (h *handlers) buildMemoryPage(ctx context.Context, visit visit, forms submi
 		Path:        visit.Path,
 		Query:       visit.buildQuery(),
 		IsPreview:   visit.Link == nil,
-		Letter:      buildLetter(content, visit.describeWriting(readAt), visit.buildMediaLinks),
+		Letter:      buildLetter(content, readAt, visit.buildMediaLinks),
 		ArchiveSize: formatArchiveSize(content.listFiles()),
 		PurgeDate:   visit.formatPurgeDate(),
 	}

@@ -1,6 +1,7 @@
 :root {
-  --font-serif: Newsreader, 'Iowan Old Style', Georgia, serif;
-  --font-sans: Figtree, system-ui, sans-serif;
+  --font-emoji: 'Apple Color Emoji', 'Segoe UI Emoji', 'Noto Color Emoji';
+  --font-serif: Newsreader, 'Iowan Old Style', Georgia, serif, var(--font-emoji);
+  --font-sans: Figtree, system-ui, sans-serif, var(--font-emoji);
   --sheet-padding: clamp(18px, 6.4vw, 60px);
   --touch-target: 44px;
 }
@@ -123,6 +124,9 @@ main {
   letter-spacing: 0.09em;
   text-transform: uppercase;
 }
+.phrase {
+  display: inline-block;
+}
 .visually-hidden {
   position: absolute;
   width: 1px;
@@ -222,6 +226,7 @@ main {
   height: 5.5em;
   background: var(--color-accent-container);
   color: var(--color-on-accent-container);
+  font-family: var(--font-sans);
   line-height: 1.1;
   text-align: center;
   outline: 1px solid color-mix(in srgb, currentcolor 22%, transparent);

@@ -109,6 +109,7 @@ legend,
 }
 
 .reactions {
+  position: relative;
   display: flex;
   flex-wrap: wrap;
   align-items: center;
@@ -146,8 +147,9 @@ legend,
   border: 2px solid transparent;
   border-radius: 50%;
   background: var(--color-surface-muted);
-  font-size: clamp(22px, 6.6vw, 28px);
-  line-height: 1;
+  font:
+    clamp(22px, 6.6vw, 28px) / 1 var(--font-emoji),
+    sans-serif;
 }
 input:enabled:hover + .reaction {
   border-color: var(--color-outline);
@@ -157,7 +159,10 @@ input:enabled:checked + .reaction {
   background: var(--color-accent-container);
 }
 .reactions .no-reaction {
-  padding-inline: var(--space-sm);
+  position: absolute;
+  right: 0;
+  bottom: 100%;
+  padding: 6px 0 0 var(--space-sm);
   text-decoration: underline;
 }
 .reactions:not(:has(:checked + .reaction)) .no-reaction:not(:focus-within) {

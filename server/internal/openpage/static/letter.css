@@ -105,6 +105,7 @@
   width: 100%;
   height: 100%;
   object-fit: cover;
+  object-position: 50% 35%;
 }
 .gallery li:first-child:only-child {
   aspect-ratio: auto;

@@ -26,7 +26,7 @@
         {{- end}}
       </div>
       <p>Point a phone’s camera at the code, or type:</p>
-      <p class="keepsake-url">{{.URL}}</p>
+      <p class="keepsake-url">{{.URLPrefix}}<span class="phrase">{{.Token}}</span></p>
       {{- with .PurgeDate}}<p><strong>Open and save it before {{.}}.</strong></p>{{end}}
     </div>
   </div>

@@ -2,7 +2,7 @@
 {{define "letterHero"}}
 <p class="label">From <bdi>{{.SenderName}}</bdi>, for <bdi>{{.RecipientName}}</bdi></p>
 <h1 dir="auto"{{if .HasLongTitle}} class="long"{{end}}>{{.Title}}</h1>
-{{with .WrittenLine}}<p>{{.}}</p>{{end}}
+<p>{{range .WrittenPhrases}}<span class="phrase">{{.}}</span> {{end}}</p>
 {{end}}
 
 {{define "letterContent"}}
@@ -76,7 +76,7 @@
 {{define "playbackFailure"}}
 <div class="playback-failure stack centered" role="status" hidden>
   <p><strong>This browser can’t play {{.Name}}.</strong><br><span class="muted">Download it and open it on your phone or computer.</span></p>
-  <a class="button" href="{{.DownloadURL}}" download>{{template "icon" "download"}}Download {{.Name}} · {{.Size}}</a>
+  <a class="button" href="{{.DownloadURL}}" download>{{template "icon" "download"}}Download<span class="visually-hidden"> {{.Name}}</span> · {{.Size}}</a>
 </div>
 {{end}}
 
