@@ -80,11 +80,12 @@ func (i *installation) executeSQL(script string) {
 }
 
 // startTestServer serves the installation with a settable clock and captured messages.
-func (i *installation) startTestServer() *testkit.Server {
+func (i *installation) startTestServer(options ...testkit.Option) *testkit.Server {
 	i.t.Helper()
 	store, err := blob.NewFileStore(i.blobDirectory)
 	require.NoError(i.t, err)
-	return testkit.NewServerOn(i.t, i.databaseURL, func(deps *platform.Dependencies) { deps.Blobs = store })
+	useFileStore := func(deps *platform.Dependencies) { deps.Blobs = store }
+	return testkit.NewServerOn(i.t, i.databaseURL, append(options, useFileStore)...)
 }
 
 // deliverMemory delivers a memory with photoBytes to recipientEmail.
