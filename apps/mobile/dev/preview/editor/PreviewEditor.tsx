@@ -1,7 +1,7 @@
 import { Placeholder } from '@tiptap/extensions';
 import { EditorContent, useEditor, type ChainedCommands } from '@tiptap/react';
 import { StarterKit } from '@tiptap/starter-kit';
-import { useImperativeHandle, useState, type ReactElement } from 'react';
+import { useEffect, useImperativeHandle, useState, type ReactElement } from 'react';
 
 import {
   BODY_FORMATS,
@@ -32,6 +32,13 @@ const CLOSED_KIT = StarterKit.configure({
   trailingNode: false,
 });
 
+/** On a phone, pressing a toolbar button leaves the focus in the editor. A browser would move it. */
+function keepFocusOnToolbarPress(event: MouseEvent): void {
+  if (event.target instanceof Element && event.target.closest('[role=toolbar]')) {
+    event.preventDefault();
+  }
+}
+
 /** The browser's editor: the tiptap that tentap runs in its WebView, with the same schema and CSS. */
 export function PreviewEditor({
   ref,
@@ -59,6 +66,11 @@ export function PreviewEditor({
         activeFormats: BODY_FORMATS.filter((format) => event.editor.isActive(format)),
       }),
   });
+
+  useEffect(() => {
+    document.addEventListener('mousedown', keepFocusOnToolbarPress, true);
+    return () => document.removeEventListener('mousedown', keepFocusOnToolbarPress, true);
+  }, []);
 
   useImperativeHandle(
     ref,

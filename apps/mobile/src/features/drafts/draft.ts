@@ -81,12 +81,16 @@ export function createDraft(lovedOneId?: string): Draft {
   };
 }
 
+export function getServerState(memory: Memory): Draft['serverState'] {
+  return memory.status === 'cancelled' ? 'kept' : 'scheduled';
+}
+
 /** Returns a draft that edits `memory` and refers to its files without downloading them. */
 export function createEditDraft(memory: Memory): Draft {
   return {
     ...createDraft(memory.lovedOneId),
     memoryId: memory.id,
-    serverState: memory.status === 'cancelled' ? 'kept' : 'scheduled',
+    serverState: getServerState(memory),
     title: memory.title,
     body: bodySchema.parse(memory.body),
     media: memory.media.flatMap(({ id, type, durationSec, waveform }) =>

@@ -54,6 +54,11 @@ export class DraftStore {
     return this.getEntry(draftId)?.draft;
   }
 
+  findByMemoryId(memoryId: string): Draft | undefined {
+    const entries = [...this.state.getState().entries.values()];
+    return entries.find(({ draft }) => draft.memoryId === memoryId)?.draft;
+  }
+
   getDirectory(draftId: string): string {
     return this.repository.getDirectory(draftId);
   }
@@ -64,9 +69,10 @@ export class DraftStore {
     this.state.setState({ isLoaded: true });
   }
 
-  /** Adds `draft` in memory only. Its first change stores it. */
-  open(draft: Draft): void {
+  /** Adds `draft` in memory only, and returns its id. Its first change stores it. */
+  open(draft: Draft): string {
     this.setEntry(draft.id, { draft, saveStatus: 'pristine' });
+    return draft.id;
   }
 
   /** Applies `change` and schedules a save. It does nothing for a deleted draft. */

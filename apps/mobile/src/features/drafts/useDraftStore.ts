@@ -5,7 +5,7 @@ import { useUserId } from '../../api/session';
 import { useServices, type Services } from '../../services';
 import type { Draft } from './draft';
 import { createDraftRepository } from './draftRepository';
-import { DraftStore, type SaveStatus } from './draftStore';
+import { DraftStore, type DraftEntry } from './draftStore';
 
 /** Stores live outside the React tree, so unsaved words outlive a sign-out or a render error. */
 const storesByServices = new WeakMap<Services, Map<string, DraftStore>>();
@@ -32,14 +32,20 @@ export function useLoadDrafts(): boolean {
   return useStore(store.state, (state) => state.isLoaded);
 }
 
-/** Subscribes to one field, so that a change to another field causes no render. */
+/** Renders again only when the result of `select` changes. A deleted draft gives undefined. */
+export function useDraftEntry<Result>(
+  draftId: string,
+  select: (entry: DraftEntry) => Result,
+): Result | undefined {
+  return useStore(useDraftStore().state, (state) => {
+    const entry = state.entries.get(draftId);
+    return entry && select(entry);
+  });
+}
+
 export function useDraftField<Field extends keyof Draft>(
   draftId: string,
   field: Field,
 ): Draft[Field] | undefined {
-  return useStore(useDraftStore().state, (state) => state.entries.get(draftId)?.draft[field]);
-}
-
-export function useSaveStatus(draftId: string): SaveStatus | undefined {
-  return useStore(useDraftStore().state, (state) => state.entries.get(draftId)?.saveStatus);
+  return useDraftEntry(draftId, ({ draft }) => draft[field]);
 }

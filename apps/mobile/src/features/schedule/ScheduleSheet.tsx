@@ -112,7 +112,7 @@ function ScheduleForm(props: ScheduleFormProps): ReactElement {
         <Notice
           tone="accent"
           icon="swap-horizontal"
-          message={t(movedMemory.isRefundable ? 'credit.swap' : 'credit.swapExpired')}
+          message={t(quote.refundedKind ? 'credit.swap' : 'credit.swapExpired')}
         />
       )}
       {lovedOne && <Hint icon="people-outline" message={describeRoute(lovedOne)} />}

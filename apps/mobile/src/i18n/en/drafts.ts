@@ -1,1 +1,22 @@
-export const drafts = {} as const;
+export const drafts = {
+  saving: 'Saving…',
+  saved: 'Draft saved',
+  notSaved: 'Not saved',
+  failure: {
+    title: 'Your latest changes aren’t saved',
+    storage_full: 'There’s no room left on this phone. Free up some space, then try again.',
+    too_large: 'This is more text than one memory can hold. Move some of it to a second memory.',
+    failed: 'They’re still here while Yearpost is open. Please try again.',
+  },
+  editing: 'Arrives on {{date}}. They get the earlier version until you save.',
+  closed: {
+    title: 'This memory can’t be changed any more',
+    sent: 'It has been sent, or is about to be. You can keep these words as a new draft.',
+    deleted: 'It has been cancelled. You can keep these words as a new draft.',
+    keepAsNew: 'Keep as a new draft',
+  },
+  missing: {
+    title: 'This draft is gone',
+    message: 'It has been scheduled or deleted.',
+  },
+} as const;
