@@ -1,6 +1,6 @@
 import { MIN_TOUCH_TARGET, radii, spacing } from '@yearpost/theme';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useTheme } from '../theme';
 import { Icon, type IconName } from './Icon';
@@ -13,9 +13,10 @@ interface ChipProps {
   icon?: IconName;
   /** When defined, the chip is a radio button. */
   selected?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function Chip({ label, onPress, icon, selected }: ChipProps): ReactElement {
+export function Chip({ label, onPress, icon, selected, style }: ChipProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Touchable
@@ -28,6 +29,7 @@ export function Chip({ label, onPress, icon, selected }: ChipProps): ReactElemen
         selected
           ? { backgroundColor: colors.primaryContainer, borderColor: colors.primary }
           : { backgroundColor: colors.surface, borderColor: colors.border },
+        style,
       ]}
     >
       {icon && <Icon name={icon} size={15} color="primary" />}

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { durations, radii, spacing } from '@yearpost/theme';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -41,6 +41,7 @@ function SheetContent({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheet>(null);
 
   useEffect(() => Keyboard.dismiss(), []);
   useEffect(() => {
@@ -51,6 +52,12 @@ function SheetContent({
     });
     return () => subscription.remove();
   }, [onDismiss]);
+
+  function handleSwipeDown(): void {
+    onDismiss();
+    // The parent may keep the sheet visible, for example to ask about unsaved text.
+    sheetRef.current?.expand();
+  }
 
   return (
     <View
@@ -68,16 +75,17 @@ function SheetContent({
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
       />
       <BottomSheet
+        ref={sheetRef}
         accessible={false}
         accessibilityRole="none"
         accessibilityLabel={null}
         enablePanDownToClose
-        onClose={onDismiss}
+        onClose={handleSwipeDown}
         topInset={insets.top + spacing.xl}
         animationConfigs={ANIMATION}
         backgroundComponent={null}
         handleComponent={SheetHandle}
-        style={[styles.sheet, { backgroundColor: colors.background, borderColor: colors.border }]}
+        style={[styles.sheet, { backgroundColor: colors.background }]}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View style={[styles.content, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>

@@ -2,7 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { CreditKind, LovedOneInput, ScheduleOption } from '../api/types';
+import type { Birthday, CreditKind, ScheduleOption } from '../api/types';
 
 export type TabParamList = {
   Memories: { view?: 'scheduled' | 'drafts' | 'delivered' } | undefined;
@@ -11,9 +11,14 @@ export type TabParamList = {
   Settings: undefined;
 };
 
-export type LovedOnePrefill = Partial<
-  Pick<LovedOneInput, 'name' | 'email' | 'mobileE164' | 'birthday' | 'noDirectContact'>
->;
+/** Initial values of a form. `mobile` is text as typed, not E.164. */
+export interface ContactPrefill {
+  name?: string;
+  email?: string;
+  mobile?: string;
+  birthday?: Birthday;
+  noDirectContact?: boolean;
+}
 
 export type StackParamList = {
   Welcome: undefined;
@@ -21,9 +26,17 @@ export type StackParamList = {
   Password: { email?: string } | undefined;
   DisplayName: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  /** With `draftId`, saving makes the loved one that draft's recipient. */
-  LovedOneEdit: { lovedOneId?: string; prefill?: LovedOnePrefill; draftId?: string } | undefined;
-  ContactPicker: { draftId?: string } | undefined;
+  LovedOneEdit:
+    | {
+        lovedOneId?: string;
+        prefill?: ContactPrefill;
+        /** Saving makes the loved one this draft's recipient. */
+        draftId?: string;
+        /** The result of `ContactPicker` with `isForTrustedContact`. */
+        pickedTrustedContact?: ContactPrefill;
+      }
+    | undefined;
+  ContactPicker: { draftId?: string; isForTrustedContact?: boolean } | undefined;
   LovedOneMemories: { lovedOneId: string };
   Composer:
     | {

@@ -25,6 +25,12 @@ export const common = {
     title: 'Something went wrong',
     message: 'Your drafts are still on this phone, and scheduled memories will arrive as planned.',
   },
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you changed here hasn’t been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
   tabs: { Memories: 'Memories', LovedOnes: 'Loved ones', Store: 'Store', Settings: 'Settings' },
   status: {
     draft: 'Draft',
