@@ -19,3 +19,9 @@ export function getErrorText(error: unknown): string {
 export function getFieldErrorText(code: FieldError['code']): string {
   return i18next.t([`errors:field.${code}`, 'errors:field.invalid']);
 }
+
+/** Returns the text for a form with one field: that field's error if there is one. */
+export function getFormErrorText(error: unknown): string {
+  const fieldError = isApiError(error) ? error.fieldErrors[0] : undefined;
+  return fieldError ? getFieldErrorText(fieldError.code) : getErrorText(error);
+}

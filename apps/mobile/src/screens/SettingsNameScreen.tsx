@@ -1,1 +1,52 @@
-export const SettingsNameScreen = (): null => null;
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { useUpdateUser, useUser } from '../api/account';
+import { getFormErrorText } from '../api/errorText';
+import { Button, FormTextField, Header, Screen, showToast } from '../components';
+import type { ScreenProps } from '../navigation/routes';
+import { nameSchema } from '../validation/text';
+
+const formSchema = z.object({ displayName: nameSchema });
+
+export function SettingsNameScreen({ navigation }: ScreenProps<'SettingsName'>): ReactElement {
+  const { t } = useTranslation(['settings', 'common']);
+  const { data: user } = useUser();
+  const updateUser = useUpdateUser();
+  const { control, handleSubmit, setError } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { displayName: user?.displayName ?? '' },
+  });
+  const submit = handleSubmit((values) =>
+    updateUser.mutate(values, {
+      onSuccess: () => {
+        showToast({ message: t('name.saved') });
+        navigation.goBack();
+      },
+      onError: (error) => setError('displayName', { message: getFormErrorText(error) }),
+    }),
+  );
+
+  return (
+    <Screen
+      header={<Header title={t('name.title')} />}
+      footer={<Button label={t('common:save')} loading={updateUser.isPending} onPress={submit} />}
+    >
+      <FormTextField
+        control={control}
+        name="displayName"
+        label={t('name.field')}
+        hint={t('name.hint')}
+        autoComplete="name"
+        autoCapitalize="words"
+        autoCorrect={false}
+        autoFocus
+        enterKeyHint="done"
+        onSubmitEditing={() => submit()}
+      />
+    </Screen>
+  );
+}

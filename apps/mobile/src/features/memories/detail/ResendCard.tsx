@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { spacing } from '@yearpost/theme';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { getErrorText } from '../../../api/errorText';
+import { useLovedOne } from '../../../api/lovedOnes';
+import { useResendMemory } from '../../../api/memoryMutations';
+import type { Memory } from '../../../api/types';
+import { Button, Card, FieldError, showToast, Text } from '../../../components';
+import { formatAddress } from '../memoryText';
+
+/** Says why a memory missed some or all of its addresses, and offers the ways to send it again. */
+export function ResendCard({ memory }: { memory: Memory }): ReactElement {
+  const { t } = useTranslation('memories');
+  const navigation = useNavigation();
+  const resend = useResendMemory();
+  const { id: memoryId, lovedOneId, lovedOneName: name } = memory;
+  const isLovedOneRemoved = useLovedOne(lovedOneId).data === null;
+  const hasFailed = memory.status === 'failed';
+  // The latest error of each address.
+  const errorsByAddress = new Map(memory.deliveries.map(({ to, lastError }) => [to, lastError]));
+  const advice = hasFailed ? t('resend.safe') : t('resend.partial');
+
+  return (
+    <Card tone={hasFailed ? 'danger' : undefined} style={styles.card}>
+      <Text role="heading" variant="heading" color={hasFailed ? 'danger' : 'text'}>
+        {hasFailed ? t('resend.failedTitle', { name }) : t('resend.partialTitle')}
+      </Text>
+      {hasFailed &&
+        [...errorsByAddress].map(([address, lastError = 'service_unavailable']) => (
+          <Text key={address} variant="caption">
+            <Text variant="label">{formatAddress(address)}</Text>
+            {'\n'}
+            {t(`log.reason.${lastError}`)}
+          </Text>
+        ))}
+      <Text variant="caption" style={styles.advice}>
+        {isLovedOneRemoved ? t('resend.removed', { name }) : advice}
+      </Text>
+      <FieldError message={resend.error ? getErrorText(resend.error) : undefined} />
+      {!isLovedOneRemoved && (
+        <Button
+          compact
+          variant="outline"
+          icon="person-outline"
+          label={t('resend.checkDetails')}
+          onPress={() => {
+            resend.reset();
+            navigation.navigate('LovedOneEdit', { lovedOneId });
+          }}
+        />
+      )}
+      {memory.canResend && (
+        <Button
+          compact
+          variant={hasFailed ? 'accent' : 'tonal'}
+          icon="paper-plane-outline"
+          label={t('resend.send')}
+          loading={resend.isPending}
+          onPress={() =>
+            resend.mutate(
+              { memoryId },
+              { onSuccess: () => showToast({ message: t('resend.sent') }) },
+            )
+          }
+        />
+      )}
+      {hasFailed && (
+        <Button
+          compact
+          variant="text"
+          label={t('resend.shareInstead')}
+          onPress={() => navigation.navigate('ShareLink', { memoryId })}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  advice: { marginBottom: spacing.xs },
+});
