@@ -21,7 +21,7 @@ import { emailSchema } from '../validation/email';
 
 export function SettingsEmailScreen({ navigation }: ScreenProps<'SettingsEmail'>): ReactElement {
   const { t } = useTranslation('settings');
-  const currentEmail = useUser().data?.email;
+  const currentEmail = useUser().data?.email ?? '';
   const codeRequest = useRequestEmailChange();
   const verification = useVerifyEmailChange();
   const [sentCode, setSentCode] = useState<{ email: string; resendAfterSec: number }>();

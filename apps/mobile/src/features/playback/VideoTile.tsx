@@ -1,16 +1,18 @@
 import { radii } from '@yearpost/theme';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Sky, Touchable } from '../../components';
 import { formatDuration } from '../../i18n/format';
+import { useServices } from '../../services';
 import { MediaBadge } from './MediaBadge';
 
 interface VideoTileProps {
   label: string;
-  /** Without one the tile shows the dawn illustration. */
   thumbnailUri?: string;
+  /** Its first frame replaces a missing thumbnail. Without either, the tile shows the sky. */
+  videoUri?: string;
   durationSec?: number;
   onPress(): void;
   /** Sets the tile's size. */
@@ -18,8 +20,9 @@ interface VideoTileProps {
 }
 
 export function VideoTile(props: VideoTileProps): ReactElement {
-  const { label, thumbnailUri, durationSec, onPress, style } = props;
+  const { label, thumbnailUri, videoUri, durationSec, onPress, style } = props;
   const { t } = useTranslation('playback');
+  const { VideoPlayer } = useServices();
   return (
     <Touchable label={label} onPress={onPress} style={[styles.tile, style]}>
       <Sky variant="plain" style={StyleSheet.absoluteFill} />
@@ -30,11 +33,22 @@ export function VideoTile(props: VideoTileProps): ReactElement {
           style={StyleSheet.absoluteFill}
         />
       )}
+      {thumbnailUri === undefined && videoUri !== undefined && (
+        <View aria-hidden style={styles.still}>
+          <VideoPlayer
+            uri={videoUri}
+            mode="still"
+            accessibilityLabel={label}
+            style={StyleSheet.absoluteFill}
+          />
+        </View>
+      )}
       <MediaBadge icon="play" label={durationSec ? formatDuration(durationSec) : t('video')} />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
+  still: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   tile: { borderRadius: radii.md, overflow: 'hidden' },
 });

@@ -1,7 +1,6 @@
-import { mediaColors } from '@yearpost/theme';
-import { Suspense, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useServices } from '../../services';
 import { ViewerError, ViewerFrame } from './ViewerFrame';
@@ -20,15 +19,13 @@ function VideoSurface({ uri }: { uri: string }): ReactElement {
     return <ViewerError message={t('videoFailed')} onRetry={() => setHasFailed(false)} />;
   }
   return (
-    <Suspense fallback={<ActivityIndicator color={mediaColors.text} style={styles.player} />}>
-      <VideoPlayer
-        uri={uri}
-        mode="player"
-        accessibilityLabel={t('video')}
-        style={styles.player}
-        onError={() => setHasFailed(true)}
-      />
-    </Suspense>
+    <VideoPlayer
+      uri={uri}
+      mode="player"
+      accessibilityLabel={t('video')}
+      style={styles.player}
+      onError={() => setHasFailed(true)}
+    />
   );
 }
 

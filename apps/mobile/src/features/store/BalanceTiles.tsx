@@ -17,7 +17,7 @@ function BalanceTile({ kind, count }: { kind: CreditKind; count: number }): Reac
   return (
     <View
       accessible
-      accessibilityRole="summary"
+      role="group"
       accessibilityLabel={t('balance.label', { name, count, reach })}
       style={[styles.tile, { backgroundColor: background }]}
     >

@@ -7,6 +7,9 @@ import type { MediaItem } from '../../../api/types';
 import { SectionLabel } from '../../../components';
 import { VideoTile, VideoViewer, VoicePlayer } from '../../playback';
 
+/** A still is a paused player that buffers its video, so only the first few tiles get one. */
+const MAX_STILL_COUNT = 2;
+
 export function VoiceSection({ recordings }: { recordings: MediaItem[] }): ReactElement {
   const { t } = useTranslation('memories');
   return (
@@ -38,6 +41,7 @@ export function VideoSection({ videos }: { videos: MediaItem[] }): ReactElement 
             key={id}
             label={t('detail.playVideo', { position: index + 1 })}
             thumbnailUri={thumbnailUrl}
+            videoUri={index < MAX_STILL_COUNT ? url : undefined}
             durationSec={durationSec}
             onPress={() => setPlayingUri(url)}
             style={styles.video}
