@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Fab, LargeHeader, Screen, SegmentedControl } from '../components';
 import { PagedList } from '../components/PagedList';
+import { DetailsCheckPrompt } from '../features/lovedOnes/DetailsCheckPrompt';
 import { CreditsBanner } from '../features/memories/list/CreditsBanner';
 import { EmptyTab } from '../features/memories/list/EmptyTab';
 import { FailedBanner } from '../features/memories/list/FailedBanner';
@@ -35,6 +36,7 @@ export function MemoriesScreen({ navigation, route }: TabScreenProps<'Memories'>
           onShowAll={() => selectTab('delivered')}
         />
       )}
+      {tab === 'scheduled' && <DetailsCheckPrompt />}
       {tab === 'drafts' && unreadableDraftIds.length > 0 && (
         <UnreadableDraftsNotice draftIds={unreadableDraftIds} />
       )}

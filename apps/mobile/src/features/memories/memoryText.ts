@@ -2,6 +2,7 @@ import i18next from 'i18next';
 
 import type { MemorySummary } from '../../api/types';
 import { formatTime, formatTimeZone, getDeviceTimeZone } from '../../i18n/format';
+import { formatPhoneNumber } from '../lovedOnes/phoneNumber';
 
 const DAY_MS = 86_400_000;
 /** "Mia, at 18" marks a step in growing up; an adult's age is left out. */
@@ -17,6 +18,11 @@ export function formatRecipient({ lovedOneName: name, age }: MemorySummary): str
 export function formatDeliveryTime({ localDateTime, timeZone }: MemorySummary): string {
   const time = formatTime(localDateTime);
   return timeZone === getDeviceTimeZone() ? time : `${time}, ${formatTimeZone(timeZone)}`;
+}
+
+/** Formats an email address or an E.164 number. */
+export function formatAddress(address: string): string {
+  return address.includes('@') ? address : formatPhoneNumber(address);
 }
 
 function getDayNumber(timestampMs: number): number {

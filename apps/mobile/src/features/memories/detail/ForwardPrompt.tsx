@@ -19,7 +19,7 @@ import {
 } from '../../../components';
 import { useServices } from '../../../services';
 import { normalizeEmail } from '../../../validation/email';
-import { normalizePhoneNumber } from '../../../validation/phoneNumber';
+import { normalizePhoneNumber } from '../../lovedOnes/phoneNumber';
 
 function ForwardSheet(props: { memory: Memory; onDismiss(): void }): ReactElement {
   const { memory, onDismiss } = props;
