@@ -2,8 +2,10 @@ package mail
 
 import (
 	"bytes"
+	"encoding/base64"
 	"fmt"
 	netmail "net/mail"
+	"slices"
 	"strings"
 
 	"github.com/google/uuid"
@@ -43,7 +45,7 @@ func (e encoder) encode(message Message) (envelope, error) {
 	msg := gomail.NewMsg(gomail.WithNoDefaultUserAgent())
 	msg.FromMailAddress(e.from)
 	msg.ToMailAddress(to)
-	msg.Subject(message.Subject)
+	msg.Subject(protectSubject(message.Subject))
 	msg.SetMessageIDWithValue(id + "@" + fromDomain)
 	msg.SetGenHeader("Auto-Submitted", "auto-generated")
 	msg.SetBodyString(gomail.TypeTextPlain, message.Text)
@@ -64,4 +66,19 @@ func (e encoder) formatReturnPath(tag string) string {
 		localPart += ReturnPathSeparator + tag
 	}
 	return (&netmail.Address{Address: localPart + "@" + domain}).String()
+}
+
+// protectSubject encodes a subject that itself looks like an RFC 2047 word. go-mail leaves ASCII
+// as it is, and the recipient's client would decode it.
+func protectSubject(subject string) string {
+	if !strings.Contains(subject, "=?") {
+		return subject
+	}
+	// 11 characters of up to 4 bytes keep a word within the limit of 75.
+	const charactersPerWord = 11
+	var words []string
+	for characters := range slices.Chunk([]rune(subject), charactersPerWord) {
+		words = append(words, "=?UTF-8?b?"+base64.StdEncoding.EncodeToString([]byte(string(characters)))+"?=")
+	}
+	return strings.Join(words, " ")
 }

@@ -30,10 +30,10 @@ func classifyReply(err error) error {
 	if !errors.As(err, &reply) {
 		return err
 	}
-	sentinel := ClassifyStatus(reply.Msg)
-	if sentinel == nil {
-		return err
-	}
 	// The reply's text is dropped: it usually repeats the address, which must stay out of logs.
-	return fmt.Errorf("%w: SMTP %d %s", sentinel, reply.Code, enhancedStatusPattern.FindString(reply.Msg))
+	codes := fmt.Sprintf("SMTP %d %s", reply.Code, enhancedStatusPattern.FindString(reply.Msg))
+	if sentinel := ClassifyStatus(reply.Msg); sentinel != nil {
+		return fmt.Errorf("%w: %s", sentinel, codes)
+	}
+	return errors.New(codes)
 }
