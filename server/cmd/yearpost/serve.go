@@ -2,6 +2,7 @@ package main
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"net"
 	"time"
@@ -77,6 +78,9 @@ func runServer(ctx context.Context, deps *platform.Dependencies, settings config
 	if err := application.Start(ctx); err != nil {
 		return err
 	}
+	if err := application.StartSchedule(ctx); err != nil {
+		return errors.Join(err, application.Stop(ctx))
+	}
 
 	registry := metrics.NewRegistry(deps)
 	options := httpserver.Options{StallTimeout: stallTimeout, ShutdownTimeout: settings.ShutdownTimeout, Logger: deps.Logger}
@@ -85,8 +89,6 @@ func runServer(ctx context.Context, deps *platform.Dependencies, settings config
 		return httpserver.Serve(ctx, listener, registry.Instrument(application.Handler), options)
 	})
 	group.Go(func() error { return httpserver.Serve(ctx, metricsListener, registry.NewHandler(), options) })
-	scheduleError := application.StartSchedule(ctx)
-	group.Go(func() error { return scheduleError })
 	group.Go(func() error {
 		<-ctx.Done()
 		stopCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), settings.ShutdownTimeout)

@@ -16,7 +16,6 @@ import (
 func init() { gin.SetMode(gin.ReleaseMode) }
 
 type handlers struct {
-	api.StrictServerInterface
 	deps *platform.Dependencies
 }
 
