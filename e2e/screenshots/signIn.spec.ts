@@ -1,0 +1,67 @@
+import { capture } from '../support/capture';
+import { getButton, getField } from '../support/lovedOnes';
+import { expect, test } from '../support/test';
+
+test('sign-in by code', async ({ page, server }) => {
+  await page.goto('/');
+  await getField(page, 'Email').waitFor();
+  await capture(page, 'welcome');
+
+  await getField(page, 'Email').fill('anna@example');
+  await getButton(page, 'Email me a code').click();
+  await capture(page, 'welcome-invalid-email');
+
+  await getField(page, 'Email').fill('anna@example.com');
+  await getButton(page, 'Email me a code').click();
+  const codeField = page.getByLabel('Six-digit code');
+  await codeField.fill('482');
+  await capture(page, 'code');
+
+  const code = await server.waitForCode('anna@example.com');
+  await codeField.fill(code === '000000' ? '111111' : '000000');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await capture(page, 'code-wrong');
+
+  await codeField.fill(code);
+  await getField(page, 'Your name').fill('Anna');
+  await capture(page, 'display-name');
+});
+
+for (const code of ['code_expired', 'too_many_attempts']) {
+  test(`a code refused with ${code}`, async ({ page }) => {
+    await page.route('**/auth/code/request', (route) =>
+      route.fulfill({ json: { resendAfterSec: 0 } }),
+    );
+    await page.route('**/auth/code/verify', (route) =>
+      route.fulfill({ status: 422, json: { status: 422, title: code, code } }),
+    );
+    await page.goto('/');
+    await getField(page, 'Email').fill('anna@example.com');
+    await getButton(page, 'Email me a code').click();
+    await page.getByLabel('Six-digit code').fill('482913');
+    await expect(page.getByRole('alert')).toBeVisible();
+    await capture(page, `code-${code.replace('code_', '').replaceAll('_', '-')}`);
+  });
+}
+
+test('sign-in by password', async ({ page }) => {
+  await page.goto('/');
+  await getField(page, 'Email').fill('anna@example.com');
+  await getButton(page, 'Use a password').click();
+  await page.getByLabel('Password', { exact: true }).fill('not-my-password');
+  await capture(page, 'password');
+
+  await getButton(page, 'Sign in').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await capture(page, 'password-wrong');
+});
+
+test('welcome while offline', async ({ page, context }) => {
+  await page.goto('/');
+  await getField(page, 'Email').fill('anna@example.com');
+  await page.waitForLoadState('networkidle');
+  await context.setOffline(true);
+  await getButton(page, 'Email me a code').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await capture(page, 'welcome-offline');
+});
