@@ -1,6 +1,8 @@
 package openpage
 
 import (
+	"bytes"
+	"compress/gzip"
 	"crypto/sha256"
 	"embed"
 	"encoding/hex"
@@ -40,6 +42,12 @@ var assets = loadAssets(map[string][]string{
 	"icon.svg": {"icon.svg"},
 })
 
+// compressedAssets holds the gzip form of the assets that gain from it.
+var compressedAssets = map[string][]byte{
+	stylesheetName: compressContent(assets[stylesheetName]),
+	scriptName:     compressContent(assets[scriptName]),
+}
+
 // assetVersion changes the address of the style sheet and the script whenever either changes.
 var assetVersion = hashContent(slices.Concat(assets[stylesheetName], assets[scriptName]))
 
@@ -67,6 +75,15 @@ func loadAssets(bundles map[string][]string) map[string][]byte {
 	return contents
 }
 
+func compressContent(content []byte) []byte {
+	var compressed bytes.Buffer
+	writer := gzip.NewWriter(&compressed)
+	// Writing to a bytes.Buffer cannot fail.
+	_, _ = writer.Write(content)
+	_ = writer.Close()
+	return compressed.Bytes()
+}
+
 func hashContent(content []byte) string {
 	hash := sha256.Sum256(content)
 	return hex.EncodeToString(hash[:6])
@@ -81,6 +98,11 @@ func serveAsset(c *gin.Context) error {
 	// During an upgrade, a page may ask this process for another process's version.
 	if version := c.Query("v"); version == "" || version == assetVersion {
 		c.Header("Cache-Control", "public, max-age=2592000")
+	}
+	c.Header("Vary", "Accept-Encoding")
+	if compressed, exists := compressedAssets[name]; exists && strings.Contains(c.GetHeader("Accept-Encoding"), "gzip") {
+		c.Header("Content-Encoding", "gzip")
+		content = compressed
 	}
 	c.Data(http.StatusOK, assetTypes[path.Ext(name)], content)
 	return nil

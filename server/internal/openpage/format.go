@@ -62,7 +62,7 @@ func formatZoneName(zone *time.Location) string {
 // drawWaveform returns SVG path data with one vertical line for each bar, in a 100 by 100 view box.
 // levels run from 0 to 100, and may be empty.
 func drawWaveform(levels []int) string {
-	const barCount, minHalfHeight, maxHalfHeight = 42, 3, 36
+	const barCount, minHalfHeight, maxHalfHeight = 36, 3, 36
 	var pathData strings.Builder
 	for bar := range barCount {
 		halfHeight := minHalfHeight

@@ -8,6 +8,7 @@ import (
 	"sync"
 	"testing"
 
+	"github.com/gorilla/websocket"
 	"github.com/stretchr/testify/require"
 
 	"yearpost.app/server/api"
@@ -29,6 +30,22 @@ func TestTheSenderSeesAReplyAndASecondOneIsRefused(t *testing.T) {
 		Reaction: new("❤️"), Note: new("Thank you"), FromRole: api.RoleRecipient, FromName: "Lise",
 	}
 	require.Equal(t, expected, replies[0])
+}
+
+func TestAReplyReachesTheSendersOpenSocket(t *testing.T) {
+	t.Parallel()
+	f := deliverMemory(t, testkit.MemoryInput{})
+	dialer := websocket.Dialer{Subprotocols: []string{"bearer", f.sender.AccessToken}}
+	socket, response, err := dialer.Dial(strings.Replace(f.URL, "http", "ws", 1)+"/events", nil)
+	require.NoError(t, err)
+	defer response.Body.Close()
+	defer socket.Close()
+
+	f.postNote("Thank you").RequireStatus(http.StatusSeeOther)
+
+	var actual api.LiveEvent
+	require.NoError(t, socket.ReadJSON(&actual))
+	require.Equal(t, api.LiveEvent{Type: api.LiveEventTypeReplyReceived, MemoryID: f.memory.ID}, actual)
 }
 
 func TestAcceptedNotes(t *testing.T) {

@@ -14,7 +14,8 @@ function showPlaybackFailure(container) {
 /** Calls onFailure if the browser cannot play the file. A lost connection is retried on play. */
 function watchPlaybackFailure(media, onFailure) {
   function checkError() {
-    if (media.error && media.error.code !== MediaError.MEDIA_ERR_NETWORK) onFailure();
+    const isNetworkFault = !navigator.onLine || media.error?.code === MediaError.MEDIA_ERR_NETWORK;
+    if (media.error && !isNetworkFault) onFailure();
   }
   media.addEventListener('error', checkError);
   checkError();

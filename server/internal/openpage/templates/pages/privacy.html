@@ -25,7 +25,7 @@
 
   <h2>Who can see a memory</h2>
   <p>Before its day, only the sender. From its day, anyone who has its link: the loved one, their trusted contacts, and whoever they share it with. Treat the link like the letter itself.</p>
-  <p>To deliver a link, we hand a message to mail servers and mobile carriers. They see the address and the message, which names the sender and holds the link, but none of the memory’s words or files.</p>
+  <p>To deliver a link, we hand a message to mail servers and mobile carriers. They see the address and the message, which holds the link, the names and the title, but none of the memory’s other words or files.</p>
 
   <h2>How long we keep it</h2>
   <p>A delivered memory stays open with no time limit, for as long as the sender’s account exists. An upload that is never confirmed is erased after 7 days.</p>

@@ -18,7 +18,7 @@
     {{- if .HasFailed}}
     <div class="notice danger">{{template "icon" "alert"}}<p>The forward of {{.Date}} {{with .Address}}didn’t reach <strong>{{.}}</strong>. Check the address and try again.{{else}}didn’t arrive.{{end}}</p></div>
     {{- else if .IsSent}}
-    <div class="notice success">{{template "icon" "check"}}<p>Passed on {{template "forwardParty" .}} on {{.Date}}.</p></div>
+    <div class="notice success">{{template "icon" "check"}}<p>Passed on {{template "forwardParty" .}} on <span class="phrase">{{.Date}}.</span></p></div>
     {{- else}}
     <div class="notice success">{{template "icon" "send"}}<p>Being passed on {{template "forwardParty" .}}.</p></div>
     {{- end}}
