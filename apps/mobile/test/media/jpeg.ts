@@ -48,6 +48,8 @@ interface JpegOptions {
   betweenScans?: Part[];
   /** Bytes after the end-of-image marker. */
   trailer?: Part[];
+  /** Extra entropy-coded bytes at the end of the last scan, to reach a realistic size. */
+  scanData?: Part;
 }
 
 /** A grey progressive JPEG of 16x8 pixels in two scans, with a restart marker in each. */
@@ -55,6 +57,7 @@ export function buildJpeg({
   header = [],
   betweenScans = [],
   trailer = [],
+  scanData = '',
 }: JpegOptions = {}): Uint8Array {
   const buildHuffmanTable = (tableClass: number): Uint8Array =>
     buildSegment(0xc4, [tableClass << 4, 1], new Uint8Array(15), [0]);
@@ -74,6 +77,7 @@ export function buildJpeg({
     buildHuffmanTable(1),
     ...betweenScans,
     buildScan(1, 63),
+    scanData,
     [0xff, 0xd9],
     ...trailer,
   );

@@ -3,6 +3,20 @@ import { encodeUint16, encodeUint32, joinParts, type Part } from './bytes';
 export const VIDEO_SAMPLES = ['<video sample one>', '<video sample two, longer>'];
 export const AUDIO_SAMPLES = ['<audio sample one>', '<audio sample two>'];
 
+const AVC_CONFIGURATION = joinParts(
+  [1, 100, 0, 31, 0xff, 0xe1, 0, 3],
+  'SPS',
+  [1, 0, 3],
+  'PPS',
+  [0xfd, 0xf8, 0xf8, 0],
+);
+const STREAM_DESCRIPTOR = buildStreamDescriptor(0x40);
+
+/** The payload of an `esds` box. Object type 0x40 is AAC, 0x20 MPEG-4 video and 0x6c JPEG. */
+export function buildStreamDescriptor(objectType: number): Uint8Array {
+  return joinParts(encodeUint32(0), [3, 0x80, 6, 0, 1, 0, 4, 1, objectType]);
+}
+
 /** The places where a test can insert bytes. All but the last three are the end of that box. */
 export type Slot =
   | 'moov'
@@ -16,6 +30,8 @@ export type Slot =
   | 'mvhd'
   | 'hdlr'
   | 'stts'
+  | 'avcC'
+  | 'esds'
   | 'mdat'
   | 'betweenChunks'
   | 'beforeMovie'
@@ -95,12 +111,20 @@ function listTracks(options: Mp4Options): TrackOptions[] {
   const extension = insert.sampleEntry ?? '';
   const video: TrackOptions = {
     handler: 'vide',
-    sampleEntry: buildVideoEntry(videoFormat, buildBox('avcC', '<video decoder>'), extension),
+    sampleEntry: buildVideoEntry(
+      videoFormat,
+      buildBox('avcC', AVC_CONFIGURATION, insert.avcC ?? ''),
+      extension,
+    ),
     samples: options.videoSamples ?? VIDEO_SAMPLES,
   };
   const audio: TrackOptions = {
     handler: 'soun',
-    sampleEntry: buildAudioEntry('mp4a', buildBox('esds', '<audio decoder>'), extension),
+    sampleEntry: buildAudioEntry(
+      'mp4a',
+      buildBox('esds', STREAM_DESCRIPTOR, insert.esds ?? ''),
+      extension,
+    ),
     samples: AUDIO_SAMPLES,
   };
   return [...(hasVideo ? [video] : []), audio, ...extraTracks];

@@ -1,11 +1,7 @@
-import type {
-  ImageEncoder,
-  KeyValueStorage,
-  NetworkStatus,
-  RecordedFile,
-  Recorder,
-  RecorderListener,
-} from '../../src/services';
+import type { ImageEncoder } from '../../src/services/imageEncoder';
+import type { NetworkStatus } from '../../src/services/network';
+import type { RecordedFile, Recorder, RecorderListener } from '../../src/services/recorder';
+import type { KeyValueStorage } from '../../src/services/storage';
 import { buildMp4 } from '../media/mp4';
 import type { MemoryFiles } from './MemoryFiles';
 

@@ -1,6 +1,6 @@
 import { open, rm, writeFile } from 'node:fs/promises';
 
-import { readAscii, type ByteSource } from '../../src/media/bytes';
+import type { ByteSource } from '../../src/media/bytes';
 import { stripJpegMetadata } from '../../src/media/jpeg/stripJpegMetadata';
 import { MediaError } from '../../src/media/mediaError';
 import { inspectMp4 } from '../../src/media/mp4/inspectMp4';
@@ -35,9 +35,7 @@ export async function cleanFile(inputPath: string, outputPath: string): Promise<
         return buffer.subarray(0, bytesRead);
       },
     };
-    // The content decides between the two filters, as in the app.
-    const isJpeg = readAscii(await source.read(0, 2), 0, 2) === '\xff\xd8';
-    const detail = isJpeg
+    const detail = JPEG_EXTENSION.test(inputPath)
       ? await cleanJpeg(source, outputPath)
       : await cleanMovie(source, outputPath);
     return { status: 'cleaned', detail };

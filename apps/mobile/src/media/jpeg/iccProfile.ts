@@ -66,17 +66,28 @@ function readTags(profile: Uint8Array): Tag[] | null {
       size: view.getUint32(entryOffset + 8),
     };
   });
-  // Tags may share their data completely, but never in part.
-  const isValid = (tag: Tag): boolean =>
-    tag.offset >= tableEnd &&
-    tag.offset + tag.size <= profileSize &&
-    !tags.some(({ offset }) => offset > tag.offset && offset < tag.offset + tag.size);
-  return tags.every(isValid) ? tags : null;
+  const isInBounds = ({ offset, size }: Tag): boolean =>
+    offset >= tableEnd && offset + size <= profileSize;
+  return tags.every(isInBounds) && !tags.some((tag) => coversRemovedTag(tag, tags)) ? tags : null;
+}
+
+function isAllowed({ signature }: Tag): boolean {
+  return ALLOWED_TAGS.has(signature);
+}
+
+/** Two tags may share one value, but a kept tag must not extend into a removed one. */
+function coversRemovedTag(tag: Tag, tags: Tag[]): boolean {
+  const overlaps = ({ offset, size }: Tag): boolean =>
+    offset < tag.offset + tag.size && tag.offset < offset + size;
+  const isShared = ({ offset, size }: Tag): boolean => offset === tag.offset && size === tag.size;
+  return (
+    isAllowed(tag) && tags.some((other) => !isAllowed(other) && overlaps(other) && !isShared(other))
+  );
 }
 
 /** Copies the header and the allowed tags to their original offsets. All other bytes are zero. */
 function filterProfile(profile: Uint8Array, tags: Tag[]): Uint8Array {
-  const allowedTags = tags.filter(({ signature }) => ALLOWED_TAGS.has(signature));
+  const allowedTags = tags.filter(isAllowed);
   const result = new Uint8Array(createView(profile).getUint32(0));
   // The profile ID is a digest of the content; zero means that it was not calculated.
   const headerEnd = allowedTags.length === tags.length ? RESERVED_OFFSET : PROFILE_ID_OFFSET;

@@ -1,5 +1,10 @@
 import { createView, readAscii } from '../bytes';
 import { readVersion, type Box } from './boxes';
+import {
+  measureAvcConfiguration,
+  measureHevcConfiguration,
+  measureStreamDescriptor,
+} from './decoderConfigurations';
 import { ENTRY_LIST_FIELDS_SIZE } from './sampleEntries';
 
 export type BoxRule =
@@ -44,14 +49,17 @@ const keepColorParameters: BoxRule = ({ payload }) =>
 /** Keeps the handler type, and not the free-text name after it. */
 const keepHandlerType = keepBytes(12);
 
-const DECODER_CONFIGURATION_RULES = Object.fromEntries(
-  [
-    'avcC hvcC lhvC av1C vpcC d263 dvcC dvvC dvwC vexu',
-    'esds alac dOps dfLa dac3 dec3 damr dapa pcmC chan chnl',
-  ]
-    .flatMap((line) => line.split(' '))
-    .map((type) => [type, keepAll]),
-);
+const OPAQUE_CONFIGURATION_TYPES = [
+  ...'lhvC av1C vpcC d263 dvcC dvvC dvwC vexu'.split(' '),
+  ...'alac dOps dfLa dac3 dec3 damr dapa pcmC chan chnl'.split(' '),
+];
+
+const DECODER_CONFIGURATION_RULES: Record<string, BoxRule> = {
+  avcC: measureAvcConfiguration,
+  hvcC: measureHevcConfiguration,
+  esds: measureStreamDescriptor,
+  ...Object.fromEntries(OPAQUE_CONFIGURATION_TYPES.map((type) => [type, keepAll])),
+};
 
 export const SAMPLE_ENTRY_RULES = defineRules({
   ...DECODER_CONFIGURATION_RULES,

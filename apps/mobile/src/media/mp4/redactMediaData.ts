@@ -6,13 +6,10 @@ import type { Track } from './tracks';
 
 /** Returns a redaction for every byte of `mdat` that is not a sample of a kept track. */
 export function redactMediaData(mdats: BoxHeader[], tracks: Track[]): Redaction[] {
+  validateDisjoint(sortRanges(tracks.flatMap(({ chunks }) => chunks)));
   const keptChunks = sortRanges(
     tracks.flatMap((track) => (track.sampleEntries ? track.chunks : [])),
   );
-  const removedChunks = sortRanges(
-    tracks.flatMap((track) => (track.sampleEntries ? [] : track.chunks)),
-  );
-  validateDisjoint(keptChunks, removedChunks);
 
   const redactions: Redaction[] = [];
   let chunkIndex = 0;
@@ -21,7 +18,7 @@ export function redactMediaData(mdats: BoxHeader[], tracks: Track[]): Redaction[
     let chunk = keptChunks[chunkIndex];
     while (chunk && chunk.start >= mdat.payloadStart && chunk.end <= mdat.end) {
       redactions.push(...redactRange(offset, chunk.start));
-      offset = Math.max(offset, chunk.end);
+      offset = chunk.end;
       chunkIndex += 1;
       chunk = keptChunks[chunkIndex];
     }
@@ -38,17 +35,13 @@ export function sortRanges<T extends ByteRange>(ranges: T[]): T[] {
   return ranges.sort((left, right) => left.start - right.start);
 }
 
-/** Refuses a file whose audio or video claims bytes of a removed track. Both lists are sorted. */
-function validateDisjoint(keptChunks: ByteRange[], removedChunks: ByteRange[]): void {
-  let removedIndex = 0;
-  for (const kept of keptChunks) {
-    let removed = removedChunks[removedIndex];
-    while (removed && removed.end <= kept.start) {
-      removedIndex += 1;
-      removed = removedChunks[removedIndex];
+/** Overlapping chunks mean damaged tables, which could pass metadata off as audio or video. */
+function validateDisjoint(sortedChunks: ByteRange[]): void {
+  let previousEnd = 0;
+  for (const { start, end } of sortedChunks) {
+    if (start < previousEnd) {
+      throw new MediaError(`the chunk at offset ${start} overlaps another chunk`);
     }
-    if (removed && removed.start < kept.end) {
-      throw new MediaError(`the samples at offset ${kept.start} overlap a metadata track`);
-    }
+    previousEnd = end;
   }
 }

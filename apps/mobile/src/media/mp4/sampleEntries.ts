@@ -1,5 +1,6 @@
 import { createView } from '../bytes';
 import { readChildren, readVersion, type Box } from './boxes';
+import { readObjectType } from './decoderConfigurations';
 
 /** `stsd` and `dref` have a version, flags and an entry count before their entries. */
 export const ENTRY_LIST_FIELDS_SIZE = 8;
@@ -7,14 +8,14 @@ export const VIDEO_FIELDS_SIZE = 78;
 const AUDIO_FIELDS_SIZE_BY_VERSION = [28, 44, 64];
 
 /** Still-image codecs such as Motion JPEG are absent, because each frame can hold EXIF data. */
-const VIDEO_FORMATS = new Set(
-  'avc1 avc3 hvc1 hev1 dvh1 dvhe dva1 dvav av01 vp08 vp09 mp4v s263 h263 apch apcn apcs apco ap4h'.split(
-    ' ',
-  ),
-);
+const VIDEO_FORMATS = new Set([
+  ...'avc1 avc3 hvc1 hev1 dvh1 dvhe dva1 dvav av01 vp08 vp09 mp4v s263 h263'.split(' '),
+  ...'apch apcn apcs apco ap4h ap4x'.split(' '),
+]);
 const AUDIO_FORMATS = new Set([
   ...'mp4a .mp3 alac apac Opus fLaC ac-3 ec-3 samr sawb ima4'.split(' '),
   ...'lpcm ipcm fpcm sowt twos in24 in32 fl32 fl64 ulaw alaw'.split(' '),
+  'raw ',
 ]);
 const MPEG4_VISUAL_OBJECT_TYPE = 0x20;
 
@@ -51,20 +52,6 @@ function isAllowedVideo(entry: Box): boolean {
   // mp4v also wraps JPEG and PNG frames.
   const esds = readChildren(entry, VIDEO_FIELDS_SIZE).find(({ type }) => type === 'esds');
   return esds !== undefined && readObjectType(esds) === MPEG4_VISUAL_OBJECT_TYPE;
-}
-
-/** Reads objectTypeIndication from the DecoderConfigDescriptor inside the ES_Descriptor. */
-function readObjectType(esds: Box): number {
-  const view = createView(esds.payload);
-  const skipDescriptorHeader = (tagOffset: number): number => {
-    let offset = tagOffset + 1;
-    while (view.getUint8(offset) & 0x80) {
-      offset += 1;
-    }
-    return offset + 1;
-  };
-  const streamFieldsSize = 3;
-  return view.getUint8(skipDescriptorHeader(skipDescriptorHeader(4) + streamFieldsSize));
 }
 
 function readAudioVersion(entry: Box): number {
