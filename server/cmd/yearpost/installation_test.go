@@ -8,6 +8,7 @@ import (
 	"net/http"
 	"net/http/httptest"
 	"net/url"
+	"strconv"
 	"strings"
 	"sync"
 	"testing"
@@ -18,6 +19,7 @@ import (
 	"yearpost.app/server/internal/blob"
 	"yearpost.app/server/internal/platform"
 	"yearpost.app/server/testkit"
+	"yearpost.app/server/testkit/smtprelay"
 )
 
 const (
@@ -33,6 +35,7 @@ type installation struct {
 	databaseURL   string
 	blobDirectory string
 	environment   []string
+	relay         *smtprelay.Relay
 }
 
 type result struct {
@@ -42,19 +45,18 @@ type result struct {
 
 func newInstallation(t *testing.T) *installation {
 	t.Helper()
-	// Takes the place of the relay and the gateway, to which these tests send nothing.
-	transport := httptest.NewServer(http.NotFoundHandler())
-	t.Cleanup(transport.Close)
-	transportURL, err := url.Parse(transport.URL)
-	require.NoError(t, err)
+	// Takes the place of Kannel, to which these tests send nothing.
+	gateway := httptest.NewServer(http.NotFoundHandler())
+	t.Cleanup(gateway.Close)
+	relay := smtprelay.New(t, smtprelay.Options{})
 
-	site := &installation{t: t, databaseURL: testkit.NewDatabaseURL(t), blobDirectory: t.TempDir()}
+	site := &installation{t: t, databaseURL: testkit.NewDatabaseURL(t), blobDirectory: t.TempDir(), relay: relay}
 	site.setVariables(
 		"DATABASE_URL="+site.databaseURL, "DATABASE_CONNECTIONS=4", "BLOB_DIRECTORY="+site.blobDirectory,
 		"KEY_SECRET="+testkit.Secret, "SIGNING_SECRET="+testkit.Secret, "PUBLIC_URL=https://yearpost.example",
 		"HTTP_ADDRESS=127.0.0.1:0", "METRICS_ADDRESS=127.0.0.1:0",
-		"SMTP_HOST="+transportURL.Hostname(), "SMTP_PORT="+transportURL.Port(), "MAIL_FROM=hello@yearpost.example",
-		"KANNEL_URL="+transport.URL, "KANNEL_USERNAME=yearpost", "KANNEL_PASSWORD=password",
+		"SMTP_HOST="+smtprelay.Host, "SMTP_PORT="+strconv.Itoa(relay.Port), "MAIL_FROM=hello@yearpost.example",
+		"KANNEL_URL="+gateway.URL, "KANNEL_USERNAME=yearpost", "KANNEL_PASSWORD=password",
 	)
 	return site
 }

@@ -2,6 +2,7 @@ package main
 
 import (
 	"net/http"
+	"regexp"
 	"strings"
 	"testing"
 
@@ -99,4 +100,19 @@ func TestReleaseServerUpgradesToAWebSocket(t *testing.T) {
 	require.NoError(t, err)
 	defer response.Body.Close()
 	require.NoError(t, connection.Close())
+}
+
+func TestReleaseServerSignsInWithACodeSentOverSMTP(t *testing.T) {
+	t.Parallel()
+	const email = "you@exämple.com"
+	site := newInstallation(t)
+	server := site.startServe()
+
+	server.Post("/auth/code/request", api.RequestSignInCodeJSONRequestBody{Email: email}).RequireStatus(http.StatusOK)
+
+	received := site.relay.Messages()[0]
+	require.Equal(t, "you@xn--exmple-cua.com", received.To)
+	code := regexp.MustCompile(`(?m)^\d{6}\r?$`).FindString(string(received.Content))
+	request := api.VerifySignInCodeJSONRequestBody{Email: email, Code: code, TimeZone: testkit.UserTimeZone}
+	server.Post("/auth/code/verify", request).RequireStatus(http.StatusOK)
 }
