@@ -1,12 +1,10 @@
-import { execFileSync } from 'node:child_process';
-import { pathToFileURL } from 'node:url';
-
 import type { Page } from '@playwright/test';
 
 import { expect, test } from '../support/test';
 import {
   deliverLetter,
   deliverLettersToTrustedContact,
+  extractArchive,
   LETTER_TITLE,
   readDemoPhotos,
   readEveryKindOfFile,
@@ -215,15 +213,12 @@ test('the downloaded ZIP shows the memory offline', async ({
   );
   const download = page.waitForEvent('download');
   await page.getByRole('link', { name: 'Download all' }).click();
-  const listing = execFileSync('unzip', [await (await download).path(), '-d', outputDirectory], {
-    encoding: 'utf8',
-    env: { ...process.env, LC_ALL: 'C.UTF-8' },
-  });
+  const { output, indexUrl } = extractArchive(await (await download).path(), outputDirectory);
 
   await context.setOffline(true);
-  await page.goto(pathToFileURL(`${outputDirectory}/index.html`).href);
+  await page.goto(indexUrl);
 
-  expect(listing).toContain('サンプル Żółć 1.txt');
+  expect(output).toContain('サンプル Żółć 1.txt');
   await expect(page.getByRole('heading', { name: title })).toHaveCSS('font-family', /Newsreader/);
   await expect(page.getByRole('img', { name: 'Photo 3' })).toHaveJSProperty('naturalWidth', 1600);
   await expect(page.locator('video')).toHaveJSProperty('videoWidth', 640);

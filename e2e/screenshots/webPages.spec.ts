@@ -1,4 +1,4 @@
-import { readdir, rm } from 'node:fs/promises';
+import { readdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import type { Page } from '@playwright/test';
@@ -11,22 +11,29 @@ import {
   deliverLetter,
   deliverLettersToTrustedContact,
   DELIVERY,
+  extractArchive,
   getRecipientUrl,
+  LETTER_TITLE,
   readDemoPhotos,
   readEveryKindOfFile,
   readQuickTimeVideo,
   scheduleLetter,
 } from '../support/webPages';
 
+const PRINTABLE_A4_AREA = { width: 658, height: 986 };
+
 function captureWebPage(page: Page, name: string) {
   return capture(page, `web-${name}`, { isWebPage: true });
 }
 
 async function capturePrint(page: Page, name: string) {
-  await page.pdf({
-    path: path.join(SCREENSHOT_DIRECTORY, 'print', `web-${name}.pdf`),
-    format: 'A4',
+  await page.emulateMedia({ media: 'print' });
+  await page.setViewportSize(PRINTABLE_A4_AREA);
+  await page.screenshot({
+    path: path.join(SCREENSHOT_DIRECTORY, 'print', `web-${name}.png`),
+    fullPage: true,
   });
+  await page.emulateMedia({ media: null });
 }
 
 test('a memory and its reply', async ({ page, server, account }) => {
@@ -112,6 +119,19 @@ test('deleting an account, and its memory afterwards', async ({ page, server, ac
   await server.setClock(DELIVERY.instant);
   await page.goto(await server.waitForLink('mia@example.com'));
   await captureWebPage(page, 'memory-deleted-sender');
+});
+
+test('the offline pages of an export', async ({ page, account }, testInfo) => {
+  await scheduleLetter(account, { files: await readEveryKindOfFile() });
+  await scheduleLetter(account, { title: 'For the first snow', localDateTime: '2027-12-01T09:00' });
+  const { url } = await account.call<{ url: string }>('POST', '/me/export');
+  const archivePath = testInfo.outputPath('export.zip');
+  await writeFile(archivePath, await (await page.request.get(url)).body());
+
+  await page.goto(extractArchive(archivePath, testInfo.outputPath('export')).indexUrl);
+  await captureWebPage(page, 'offline-export');
+  await page.getByRole('link', { name: LETTER_TITLE }).click();
+  await captureWebPage(page, 'offline-memory');
 });
 
 test('a server error', async ({ page, server, account }) => {

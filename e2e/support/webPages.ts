@@ -1,6 +1,8 @@
+import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
+import { pathToFileURL } from 'node:url';
 
 import {
   type Account,
@@ -113,6 +115,15 @@ export async function deliverLettersToTrustedContact(server: DevServer, account:
   await server.setClock('2034-01-01T12:00:00Z');
   await server.setClock(DELIVERY.instant);
   return server.waitForLink('jonas@example.com');
+}
+
+/** Extracts a ZIP with `unzip`, and returns its output and the address of the extracted page. */
+export function extractArchive(archivePath: string, outputDirectory: string) {
+  const output = execFileSync('unzip', [archivePath, '-d', outputDirectory], {
+    encoding: 'utf8',
+    env: { ...process.env, LC_ALL: 'C.UTF-8' },
+  });
+  return { output, indexUrl: pathToFileURL(path.join(outputDirectory, 'index.html')).href };
 }
 
 export async function getRecipientUrl(account: Account, memoryId: string) {

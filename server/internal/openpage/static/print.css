@@ -42,6 +42,9 @@
   .letter-text {
     font-size: 13pt;
   }
+  .postage {
+    margin-right: var(--space-sm);
+  }
   .stamp {
     print-color-adjust: exact;
   }
