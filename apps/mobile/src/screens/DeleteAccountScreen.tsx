@@ -12,7 +12,7 @@ import type { CodeSent } from '../api/types';
 import {
   Button,
   ErrorState,
-  FieldError,
+  RequestError,
   Header,
   Notice,
   Screen,
@@ -85,7 +85,7 @@ export function DeleteAccountScreen(): ReactElement {
       header={header}
       footer={
         <>
-          <FieldError message={codeRequest.error ? getErrorText(codeRequest.error) : undefined} />
+          <RequestError error={codeRequest.error} />
           <Button
             variant="danger"
             label={t(sentCode ? 'deletion.enterCode' : 'deletion.request')}

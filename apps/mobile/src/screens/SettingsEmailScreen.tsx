@@ -8,6 +8,7 @@ import { useRequestEmailChange, useUser, useVerifyEmailChange } from '../api/acc
 import { getFormErrorText } from '../api/errorText';
 import {
   Button,
+  DiscardDialog,
   EMAIL_INPUT_PROPS,
   FormTextField,
   Header,
@@ -16,20 +17,21 @@ import {
   Text,
 } from '../components';
 import { CodeStep } from '../features/settings/CodeStep';
-import type { ScreenProps } from '../navigation/routes';
+import { useUnsavedChangesGuard } from '../navigation/useUnsavedChangesGuard';
 import { emailSchema } from '../validation/email';
 
-export function SettingsEmailScreen({ navigation }: ScreenProps<'SettingsEmail'>): ReactElement {
+export function SettingsEmailScreen(): ReactElement {
   const { t } = useTranslation('settings');
   const currentEmail = useUser().data?.email ?? '';
   const codeRequest = useRequestEmailChange();
   const verification = useVerifyEmailChange();
   const [sentCode, setSentCode] = useState<{ email: string; resendAfterSec: number }>();
   const newEmailSchema = emailSchema.refine((email) => email !== currentEmail, t('email.same'));
-  const { control, handleSubmit, setError } = useForm({
+  const { control, formState, handleSubmit, setError } = useForm({
     resolver: zodResolver(z.object({ email: newEmailSchema })),
     defaultValues: { email: '' },
   });
+  const { dialogProps, goBackUnguarded } = useUnsavedChangesGuard(formState.isDirty);
   const submit = handleSubmit(({ email }) =>
     codeRequest.mutate(
       { email },
@@ -43,7 +45,7 @@ export function SettingsEmailScreen({ navigation }: ScreenProps<'SettingsEmail'>
   async function changeEmail(email: string, code: string): Promise<void> {
     const user = await verification.mutateAsync({ email, code });
     showToast({ message: t('email.saved', { email: user.email }) });
-    navigation.popTo('Tabs');
+    goBackUnguarded();
   }
 
   if (sentCode) {
@@ -55,7 +57,9 @@ export function SettingsEmailScreen({ navigation }: ScreenProps<'SettingsEmail'>
         onConfirm={(code) => changeEmail(sentCode.email, code)}
         onResend={() => codeRequest.mutateAsync({ email: sentCode.email })}
         onBack={() => setSentCode(undefined)}
-      />
+      >
+        <DiscardDialog {...dialogProps} />
+      </CodeStep>
     );
   }
   return (
@@ -76,6 +80,7 @@ export function SettingsEmailScreen({ navigation }: ScreenProps<'SettingsEmail'>
         enterKeyHint="send"
         onSubmitEditing={() => submit()}
       />
+      <DiscardDialog {...dialogProps} />
     </Screen>
   );
 }

@@ -6,25 +6,26 @@ import { z } from 'zod';
 
 import { useUpdateUser, useUser } from '../api/account';
 import { getFormErrorText } from '../api/errorText';
-import { Button, FormTextField, Header, Screen, showToast } from '../components';
-import type { ScreenProps } from '../navigation/routes';
+import { Button, DiscardDialog, FormTextField, Header, Screen, showToast } from '../components';
+import { useUnsavedChangesGuard } from '../navigation/useUnsavedChangesGuard';
 import { nameSchema } from '../validation/text';
 
 const formSchema = z.object({ displayName: nameSchema });
 
-export function SettingsNameScreen({ navigation }: ScreenProps<'SettingsName'>): ReactElement {
+export function SettingsNameScreen(): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
   const { data: user } = useUser();
   const updateUser = useUpdateUser();
-  const { control, handleSubmit, setError } = useForm({
+  const { control, formState, handleSubmit, setError } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { displayName: user?.displayName ?? '' },
   });
+  const { dialogProps, goBackUnguarded } = useUnsavedChangesGuard(formState.isDirty);
   const submit = handleSubmit((values) =>
     updateUser.mutate(values, {
       onSuccess: () => {
         showToast({ message: t('name.saved') });
-        navigation.goBack();
+        goBackUnguarded();
       },
       onError: (error) => setError('displayName', { message: getFormErrorText(error) }),
     }),
@@ -47,6 +48,7 @@ export function SettingsNameScreen({ navigation }: ScreenProps<'SettingsName'>):
         enterKeyHint="done"
         onSubmitEditing={() => submit()}
       />
+      <DiscardDialog {...dialogProps} />
     </Screen>
   );
 }

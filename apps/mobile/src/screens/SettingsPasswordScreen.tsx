@@ -6,25 +6,35 @@ import { z } from 'zod';
 
 import { useSetPassword, useUser } from '../api/account';
 import { getFormErrorText } from '../api/errorText';
-import { Button, Header, Hint, PasswordField, Screen, showToast, Text } from '../components';
+import {
+  Button,
+  DiscardDialog,
+  Header,
+  Hint,
+  PasswordField,
+  Screen,
+  showToast,
+  Text,
+} from '../components';
 import { passwordSchema } from '../features/settings/passwordSchema';
-import type { ScreenProps } from '../navigation/routes';
+import { useUnsavedChangesGuard } from '../navigation/useUnsavedChangesGuard';
 
 const formSchema = z.object({ password: passwordSchema });
 
-export function SettingsPasswordScreen(props: ScreenProps<'SettingsPassword'>): ReactElement {
+export function SettingsPasswordScreen(): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
   const { data: user } = useUser();
   const setPassword = useSetPassword();
-  const { control, handleSubmit, setError } = useForm({
+  const { control, formState, handleSubmit, setError } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { password: '' },
   });
+  const { dialogProps, goBackUnguarded } = useUnsavedChangesGuard(formState.isDirty);
   const submit = handleSubmit((values) =>
     setPassword.mutate(values, {
       onSuccess: () => {
         showToast({ message: t('password.saved') });
-        props.navigation.goBack();
+        goBackUnguarded();
       },
       onError: (error) => setError('password', { message: getFormErrorText(error) }),
     }),
@@ -49,6 +59,7 @@ export function SettingsPasswordScreen(props: ScreenProps<'SettingsPassword'>): 
         onSubmitEditing={() => submit()}
       />
       <Hint icon="phone-portrait-outline" message={t('password.signsOut')} />
+      <DiscardDialog {...dialogProps} />
     </Screen>
   );
 }

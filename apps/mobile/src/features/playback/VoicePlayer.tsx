@@ -58,9 +58,9 @@ export function VoicePlayer(props: VoicePlayerProps): ReactElement {
             seekWithinBounds(positionMs + direction * ACCESSIBLE_SEEK_STEP_MS);
           }}
           onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width)}
-          onStartShouldSetResponder={() => trackWidth > 0}
+          onStartShouldSetResponder={() => true}
           onResponderRelease={({ nativeEvent }) =>
-            seekWithinBounds((nativeEvent.locationX / trackWidth) * durationMs)
+            seekWithinBounds((nativeEvent.locationX / Math.max(1, trackWidth)) * durationMs)
           }
           style={styles.track}
         >

@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorText } from '../../../api/errorText';
 import { useCancelMemory } from '../../../api/memoryMutations';
 import type { Memory } from '../../../api/types';
-import { Button, Dialog, FieldError, showToast } from '../../../components';
+import { Button, Dialog, RequestError, showToast } from '../../../components';
 
 export function CancelDialog(props: { memory: Memory; onDismiss(): void }): ReactElement {
   const { memory, onDismiss } = props;
@@ -43,7 +42,7 @@ export function CancelDialog(props: { memory: Memory; onDismiss(): void }): Reac
       message={t('cancel.message', { name: memory.lovedOneName, refund })}
       onDismiss={onDismiss}
     >
-      <FieldError message={cancellation.error ? getErrorText(cancellation.error) : undefined} />
+      <RequestError error={cancellation.error} />
       {renderChoice(true)}
       {renderChoice(false)}
       <Button variant="text" label={t('cancel.dismiss')} onPress={onDismiss} />

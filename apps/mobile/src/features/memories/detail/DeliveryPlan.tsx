@@ -7,17 +7,14 @@ import type { LovedOne, Memory } from '../../../api/types';
 import { Row, RowGroup, SectionLabel } from '../../../components';
 import { formatDate, formatTime, formatTimeUntil, formatTimeZone } from '../../../i18n/format';
 import { formatInstantDate } from '../../../i18n/formatInstantDate';
-import { formatTrustedNames } from '../../lovedOnes/lovedOneText';
-import { formatAddress } from '../memoryText';
+import { formatTrustedNames, listAddresses } from '../../lovedOnes/lovedOneText';
 
 function AddresseeRow({ lovedOne }: { lovedOne: LovedOne }): ReactElement {
   const { t } = useTranslation('memories');
   const navigation = useNavigation();
-  const { id: lovedOneId, name, email, mobileE164, noDirectContact } = lovedOne;
+  const { id: lovedOneId, name, noDirectContact } = lovedOne;
   const names = formatTrustedNames(lovedOne);
-  const addresses = [email, mobileE164].flatMap((address) =>
-    address ? formatAddress(address) : [],
-  );
+  const addresses = listAddresses(lovedOne);
   return (
     <Row
       icon={noDirectContact ? 'people-outline' : 'mail-outline'}

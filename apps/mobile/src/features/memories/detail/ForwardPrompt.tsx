@@ -26,6 +26,7 @@ function ForwardSheet(props: { memory: Memory; onDismiss(): void }): ReactElemen
   const { t } = useTranslation('memories');
   const { region } = useServices().configuration;
   const forward = useForwardMemory();
+  const [idsByAddress] = useState(() => new Map<string, string>());
   const name = memory.lovedOneName;
   const addressSchema = z
     .string()
@@ -38,7 +39,8 @@ function ForwardSheet(props: { memory: Memory; onDismiss(): void }): ReactElemen
 
   const submit = handleSubmit(({ to }) => {
     // A retry repeats the id, so a forward whose response was lost is not sent twice.
-    const id = forward.variables?.to === to ? forward.variables.id : uuid();
+    const id = idsByAddress.get(to) ?? uuid();
+    idsByAddress.set(to, id);
     forward.mutate(
       { memoryId: memory.id, id, to },
       {

@@ -4,11 +4,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { getErrorText } from '../../../api/errorText';
 import { useLovedOne } from '../../../api/lovedOnes';
 import { useResendMemory } from '../../../api/memoryMutations';
 import type { Memory } from '../../../api/types';
-import { Button, Card, FieldError, showToast, Text } from '../../../components';
+import { Button, Card, RequestError, showToast, Text } from '../../../components';
 import { formatAddress } from '../memoryText';
 
 /** Says why a memory missed some or all of its addresses, and offers the ways to send it again. */
@@ -39,7 +38,7 @@ export function ResendCard({ memory }: { memory: Memory }): ReactElement {
       <Text variant="caption" style={styles.advice}>
         {isLovedOneRemoved ? t('resend.removed', { name }) : advice}
       </Text>
-      <FieldError message={resend.error ? getErrorText(resend.error) : undefined} />
+      <RequestError error={resend.error} />
       {!isLovedOneRemoved && (
         <Button
           compact

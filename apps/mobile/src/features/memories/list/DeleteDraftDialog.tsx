@@ -2,8 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorText } from '../../../api/errorText';
-import { ConfirmDialog, FieldError } from '../../../components';
+import { ConfirmDialog, RequestError } from '../../../components';
 
 interface DeleteDraftDialogProps {
   message: string;
@@ -28,7 +27,7 @@ export function DeleteDraftDialog(props: DeleteDraftDialogProps): ReactElement {
       onConfirm={deletion.mutate}
       onDismiss={onDismiss}
     >
-      <FieldError message={deletion.error ? getErrorText(deletion.error) : undefined} />
+      <RequestError error={deletion.error} />
     </ConfirmDialog>
   );
 }
