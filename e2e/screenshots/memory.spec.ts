@@ -86,7 +86,7 @@ test('a memory that is not loaded', async ({ page, server, account }) => {
   await unblock();
   await account.call('DELETE', `/memories/${memory.id}`);
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
-  await expect(page.getByText('This memory isn’t here any more')).toBeVisible();
+  await expect(page.getByText('This memory is gone')).toBeVisible();
   await capture(page, 'memory-gone');
 });
 

@@ -9,6 +9,8 @@ import type { LiveEvent } from './types';
 
 const MIN_RECONNECT_DELAY_MS = 1_000;
 const MAX_RECONNECT_DELAY_MS = 30_000;
+/** Events within this window, such as many memories due in one minute, share one list refetch. */
+const LIST_REFETCH_DELAY_MS = 300;
 
 interface LiveEventHandlers {
   /** Called after each handshake. Events sent while the socket was closed are not replayed. */
@@ -76,6 +78,7 @@ export function useLiveEvents(): void {
     if (!isOnline || !isForeground) {
       return undefined;
     }
+    let listRefetchTimer: ReturnType<typeof setTimeout> | undefined;
     return subscribeToLiveEvents({
       onOpen: () => {
         invalidateQueries(client, queryKeys.memories, queryKeys.credits, queryKeys.user);
@@ -83,7 +86,10 @@ export function useLiveEvents(): void {
       },
       onEvent: ({ memoryId }) => {
         invalidateQueries(client, queryKeys.memory(memoryId));
-        invalidateMemoryLists(client);
+        listRefetchTimer ??= setTimeout(() => {
+          listRefetchTimer = undefined;
+          invalidateMemoryLists(client);
+        }, LIST_REFETCH_DELAY_MS);
       },
     });
   }, [client, isOnline, isForeground]);

@@ -1,8 +1,10 @@
 import { useMutation, useQueryClient, type QueryClient } from '@tanstack/react-query';
 
 import { callApi } from './client';
+import { isApiError } from './errors';
 import type { Mutation } from './hookTypes';
 import { REQUEST_TIMEOUT_MS } from './http';
+import { getMemory } from './memories';
 import {
   invalidateCredits,
   invalidateMemoryLists,
@@ -92,14 +94,40 @@ export function useForwardMemory(): Mutation<Memory, MemoryPath & RequestBody<'f
   );
 }
 
-export function useCancelMemory(): Mutation<void, CancelMemoryInput> {
+function useCancellation(
+  mutationFn: (input: CancelMemoryInput) => Promise<void>,
+): Mutation<void, CancelMemoryInput> {
   const client = useQueryClient();
   return useMutation({
-    mutationFn: cancelMemory,
-    onSettled: (_result, _error, { memoryId }) => {
-      invalidateQueries(client, queryKeys.memory(memoryId));
+    // `not_found` means that an earlier attempt, whose response was lost, erased the memory.
+    mutationFn: (input) =>
+      mutationFn(input).catch((error) => {
+        if (input.keepContent || !isApiError(error, 'not_found')) {
+          throw error;
+        }
+      }),
+    onSettled: (_result, error, { memoryId, keepContent }) => {
+      const isErased = !error && !keepContent;
+      client.invalidateQueries({
+        queryKey: queryKeys.memory(memoryId),
+        refetchType: isErased ? 'none' : 'active',
+      });
       invalidateMemoryLists(client);
       invalidateCredits(client);
     },
+  });
+}
+
+export function useCancelMemory(): Mutation<void, CancelMemoryInput> {
+  return useCancellation(cancelMemory);
+}
+
+/** Leaves the memory alone if another device has scheduled it again since the list was fetched. */
+export function useDeleteKeptMemory(): Mutation<void, MemoryPath> {
+  return useCancellation(async ({ memoryId }) => {
+    const { status } = await getMemory(memoryId);
+    if (status === 'cancelled') {
+      await cancelMemory({ memoryId });
+    }
   });
 }

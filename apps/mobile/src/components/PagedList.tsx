@@ -105,6 +105,6 @@ export function PagedList<Row extends { id: string }>(props: PagedListProps<Row>
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingBottom: FAB_CLEARANCE },
-  header: { gap: spacing.md, paddingBottom: spacing.md },
+  header: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.md },
   row: { paddingBottom: spacing.md },
 });

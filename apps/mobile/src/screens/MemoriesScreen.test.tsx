@@ -1,8 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 
 import { installFakeApi, OFFLINE } from '../../test/fakeApi';
-import { buildCredits, buildMemorySummary } from '../../test/memoryFixtures';
+import { buildCredits, buildMemory, buildMemorySummary } from '../../test/memoryFixtures';
 import { renderScreen } from '../../test/render';
 import type { MemorySummary, MemoryView } from '../api/types';
 import { MemoriesScreen } from './MemoriesScreen';
@@ -126,6 +126,7 @@ test('an occasion on the empty Home opens the Composer with it', async () => {
 
 test('a kept memory stays when its deletion fails', async () => {
   const api = serveLists({ kept: buildMemories(1, { status: 'cancelled' }) });
+  api.routes['GET /memories/memory-0'] = buildMemory({ status: 'cancelled' });
   api.routes['DELETE /memories/memory-0'] = OFFLINE;
   await renderScreen(MemoriesScreen, { params: { view: 'drafts' } });
 
@@ -134,4 +135,16 @@ test('a kept memory stays when its deletion fails', async () => {
 
   expect(await screen.findByText("You're offline — try again.")).toBeOnTheScreen();
   expect(screen.getByText('Letter 0', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+test('deleting a stale draft row does not cancel a memory that was scheduled again', async () => {
+  const api = serveLists({ kept: buildMemories(1, { status: 'cancelled' }) });
+  api.routes['GET /memories/memory-0'] = buildMemory({ status: 'scheduled' });
+  await renderScreen(MemoriesScreen, { params: { view: 'drafts' } });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Delete draft “Letter 0”' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Delete draft' }));
+
+  await waitFor(() => expect(screen.queryByText('Delete this draft?')).toBeNull());
+  expect(api.getRequests('DELETE /memories/memory-0')).toEqual([]);
 });

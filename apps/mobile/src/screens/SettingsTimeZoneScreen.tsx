@@ -11,6 +11,11 @@ import { formatTimeZone, getDeviceTimeZone } from '../i18n/format';
 import type { ScreenProps } from '../navigation/routes';
 import { useTheme } from '../theme';
 
+function Separator(): ReactElement {
+  const { colors } = useTheme();
+  return <View style={[styles.separator, { backgroundColor: colors.border }]} />;
+}
+
 export function SettingsTimeZoneScreen(props: ScreenProps<'SettingsTimeZone'>): ReactElement {
   const { t } = useTranslation('settings');
   const { colors } = useTheme();
@@ -63,6 +68,7 @@ export function SettingsTimeZoneScreen(props: ScreenProps<'SettingsTimeZone'>): 
             onPress={() => saveTimeZone(timeZone)}
           />
         )}
+        ItemSeparatorComponent={Separator}
         ListEmptyComponent={
           <EmptyState
             icon="globe-outline"
@@ -78,5 +84,6 @@ export function SettingsTimeZoneScreen(props: ScreenProps<'SettingsTimeZone'>): 
 
 const styles = StyleSheet.create({
   search: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  separator: { height: 1, marginHorizontal: spacing.md + 2 },
   list: { flexGrow: 1, paddingHorizontal: spacing.xs },
 });

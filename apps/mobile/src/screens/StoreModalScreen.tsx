@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Credits } from '../api/types';
-import { Header, Notice, Screen, showToast } from '../components';
+import { Header, Screen, showToast, Text } from '../components';
 import { StoreContent } from '../features/store/StoreContent';
 import type { ScreenProps } from '../navigation/routes';
 
@@ -21,12 +21,10 @@ export function StoreModalScreen({ navigation, route }: ScreenProps<'StoreModal'
 
   return (
     <Screen header={<Header title={t('title')} leading="close" />}>
-      <Notice
-        tone="neutral"
-        icon="ticket-outline"
-        title={t(`missing.${missingKind}.title`)}
-        message={t(`missing.${missingKind}.message`)}
-      />
+      <Text role="heading" variant="title">
+        {t(`missing.${missingKind}.title`)}
+      </Text>
+      <Text color="textMuted">{t(`missing.${missingKind}.message`)}</Text>
       <StoreContent onGranted={closeIfCovered} />
     </Screen>
   );

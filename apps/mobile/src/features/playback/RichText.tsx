@@ -57,7 +57,7 @@ function Paragraph({ node, isItalic }: BlockProps): ReactElement {
     <Text
       selectable
       variant={isHeading ? 'title' : 'letter'}
-      accessibilityRole={isHeading ? 'header' : undefined}
+      role={isHeading ? 'heading' : undefined}
     >
       {inlineNodes.length > 0 ? renderInline(inlineNodes, { isBold: isHeading, isItalic }) : ' '}
     </Text>

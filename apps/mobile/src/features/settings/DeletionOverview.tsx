@@ -26,7 +26,7 @@ export function DeletionOverview(props: DeletionOverviewProps): ReactElement {
   const losses = [
     { name: 'delivered', icon: 'mail-open-outline', count: summary.deliveredCount },
     { name: 'lovedOnes', icon: 'heart-outline', count: summary.lovedOneCount },
-    { name: 'drafts', icon: 'pencil-outline', count: draftCount },
+    { name: 'drafts', icon: 'create-outline', count: draftCount },
     { name: 'credits', icon: 'ticket-outline', count: summary.creditCount },
   ] as const;
 

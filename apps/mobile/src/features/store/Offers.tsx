@@ -28,7 +28,7 @@ function UnavailableCard(): ReactElement {
   return (
     <Card style={styles.unavailable}>
       <IconWell icon="storefront-outline" tone="accent" size={56} />
-      <Text variant="title" align="center" accessibilityRole="header">
+      <Text variant="title" align="center" role="heading" style={styles.unavailableTitle}>
         {t('unavailable.title')}
       </Text>
       <Text color="textMuted" align="center">
@@ -114,5 +114,6 @@ export function Offers({ currentPlan, onGranted }: OffersProps): ReactElement {
 
 const styles = StyleSheet.create({
   skeletons: { gap: spacing.sm },
+  unavailableTitle: { maxWidth: 220 },
   unavailable: { alignItems: 'center', gap: spacing.md, padding: spacing.xl },
 });

@@ -17,11 +17,11 @@ export const store = {
   missing: {
     short: {
       title: 'You’re out of credits',
-      message: 'Any credit covers this date. Your memory is safe, and we’ll take you back to it.',
+      message: 'Any credit covers this date. Your memory is safe while you decide.',
     },
     long: {
       title: 'This date needs a long-range credit',
-      message: 'It’s more than a year away. Your memory is safe, and we’ll take you back to it.',
+      message: 'It’s more than a year away. Add one here, or go back and pick an earlier date.',
     },
   },
   plan: {
@@ -33,7 +33,6 @@ export const store = {
     monthly: 'Monthly plan',
     activeUntil: 'Active until {{date}}',
     expiry: 'Use by {{date}}',
-    current: 'Your plan',
   },
   products: {
     section: 'Add credits',
@@ -64,7 +63,6 @@ export const store = {
   unavailable: {
     title: 'Purchases are not available yet',
     message: 'The credits you have keep working, and every scheduled memory will be delivered.',
-    back: 'Back to my memory',
   },
   unsent: {
     title: 'Your credits are on their way',

@@ -13,13 +13,12 @@ function AddresseeRow({ lovedOne }: { lovedOne: LovedOne }): ReactElement {
   const { t } = useTranslation('memories');
   const navigation = useNavigation();
   const { id: lovedOneId, name, noDirectContact } = lovedOne;
-  const names = formatTrustedNames(lovedOne);
   const addresses = listAddresses(lovedOne);
   return (
     <Row
       icon={noDirectContact ? 'people-outline' : 'mail-outline'}
-      title={noDirectContact ? t('plan.trusted') : t('plan.recipient', { name })}
-      subtitle={noDirectContact ? t('plan.trustedDetail', { names, name }) : addresses.join('\n')}
+      title={t('plan.recipient', { name: noDirectContact ? formatTrustedNames(lovedOne) : name })}
+      subtitle={noDirectContact ? t('plan.trustedDetail', { name }) : addresses.join('\n')}
       onPress={() => navigation.navigate('LovedOneEdit', { lovedOneId })}
     />
   );

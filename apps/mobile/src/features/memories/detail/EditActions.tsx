@@ -17,7 +17,7 @@ export function EditActions({ memory }: { memory: Memory }): ReactElement {
     <View style={styles.actions}>
       <Button
         variant="tonal"
-        icon="pencil-outline"
+        icon="create-outline"
         label={t('detail.edit')}
         onPress={() => navigation.navigate('Composer', { memoryId: memory.id })}
         style={styles.action}

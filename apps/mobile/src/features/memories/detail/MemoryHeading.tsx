@@ -10,7 +10,7 @@ export function MemoryHeading({ memory }: { memory: MemorySummary }): ReactEleme
   return (
     <View style={styles.heading}>
       <View style={styles.text}>
-        <Text role="heading" variant="headline">
+        <Text role="heading" variant="title">
           {memory.title}
         </Text>
         <View style={styles.details}>
@@ -26,7 +26,7 @@ export function MemoryHeading({ memory }: { memory: MemorySummary }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', gap: spacing.md, marginTop: spacing.xs },
+  heading: { flexDirection: 'row', gap: spacing.md, marginVertical: spacing.xs },
   text: { flex: 1, gap: spacing.sm },
   details: {
     flexDirection: 'row',

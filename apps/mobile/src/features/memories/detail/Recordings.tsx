@@ -34,7 +34,7 @@ export function VideoSection({ videos }: { videos: MediaItem[] }): ReactElement 
   const [playingUri, setPlayingUri] = useState<string | null>(null);
   return (
     <>
-      <SectionLabel title={t('detail.videos')} />
+      <SectionLabel title={t('detail.videos', { count: videos.length })} />
       <View style={styles.videos}>
         {videos.map(({ id, url, thumbnailUrl, durationSec }, index) => (
           <VideoTile
@@ -44,7 +44,7 @@ export function VideoSection({ videos }: { videos: MediaItem[] }): ReactElement 
             videoUri={index < MAX_STILL_COUNT ? url : undefined}
             durationSec={durationSec}
             onPress={() => setPlayingUri(url)}
-            style={styles.video}
+            style={[styles.video, videos.length === 1 && styles.onlyVideo]}
           />
         ))}
       </View>
@@ -61,4 +61,5 @@ const styles = StyleSheet.create({
     rowGap: spacing.sm,
   },
   video: { width: '48.8%', aspectRatio: 1.7 },
+  onlyVideo: { width: '100%', aspectRatio: 2 },
 });

@@ -8,7 +8,12 @@ import { useLovedOne } from '../../../api/lovedOnes';
 import { useResendMemory } from '../../../api/memoryMutations';
 import type { Memory } from '../../../api/types';
 import { Button, Card, RequestError, showToast, Text } from '../../../components';
+import { isSmsSupported } from '../../lovedOnes/phoneNumber';
 import { formatAddress } from '../memoryText';
+
+function isAddressUsable(address: string | undefined): address is string {
+  return address !== undefined && (address.includes('@') || isSmsSupported(address));
+}
 
 /** Says why a memory missed some or all of its addresses, and offers the ways to send it again. */
 export function ResendCard({ memory }: { memory: Memory }): ReactElement {
@@ -16,11 +21,17 @@ export function ResendCard({ memory }: { memory: Memory }): ReactElement {
   const navigation = useNavigation();
   const resend = useResendMemory();
   const { id: memoryId, lovedOneId, lovedOneName: name } = memory;
-  const isLovedOneRemoved = useLovedOne(lovedOneId).data === null;
+  const { data: lovedOne } = useLovedOne(lovedOneId);
+  const isLovedOneRemoved = lovedOne === null;
   const hasFailed = memory.status === 'failed';
   // The latest error of each address.
   const errorsByAddress = new Map(memory.deliveries.map(({ to, lastError }) => [to, lastError]));
-  const advice = hasFailed ? t('resend.safe') : t('resend.partial');
+  const hasNewAddress = [lovedOne, ...(lovedOne?.trustedContacts ?? [])]
+    .flatMap((addressee) => [addressee?.email, addressee?.mobileE164].filter(isAddressUsable))
+    .some((address) => !errorsByAddress.has(address));
+  const advice = hasFailed
+    ? t(hasNewAddress ? 'resend.corrected' : 'resend.safe')
+    : t('resend.partial');
 
   return (
     <Card tone={hasFailed ? 'danger' : undefined} style={styles.card}>
@@ -42,7 +53,7 @@ export function ResendCard({ memory }: { memory: Memory }): ReactElement {
       {!isLovedOneRemoved && (
         <Button
           compact
-          variant="outline"
+          variant={hasFailed && !hasNewAddress ? 'accent' : 'outline'}
           icon="person-outline"
           label={t('resend.checkDetails')}
           onPress={() => {
@@ -54,7 +65,7 @@ export function ResendCard({ memory }: { memory: Memory }): ReactElement {
       {memory.canResend && (
         <Button
           compact
-          variant={hasFailed ? 'accent' : 'tonal'}
+          variant={hasFailed && hasNewAddress ? 'accent' : 'outline'}
           icon="paper-plane-outline"
           label={t('resend.send')}
           loading={resend.isPending}

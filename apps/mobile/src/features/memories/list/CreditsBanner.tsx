@@ -34,7 +34,6 @@ export function CreditsBanner(): ReactElement {
                 {credits[kind]}
               </Text>{' '}
               {t(`credits.${kind}`)}
-              {kind === 'short' && '  ·'}
             </Text>
           ))
         ) : (
@@ -50,12 +49,12 @@ const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: 6,
     minHeight: BANNER_HEIGHT,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radii.md,
   },
-  balances: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  balances: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
   count: { fontFamily: fonts.sansBold },
 });

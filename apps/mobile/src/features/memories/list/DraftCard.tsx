@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useLovedOne } from '../../../api/lovedOnes';
-import { useCancelMemory } from '../../../api/memoryMutations';
+import { useDeleteKeptMemory } from '../../../api/memoryMutations';
 import { Card, Icon, Pill, StatusPill, Text, Touchable } from '../../../components';
 import { formatInstantDate } from '../../../i18n/formatInstantDate';
 import { useTheme } from '../../../theme';
@@ -20,7 +20,7 @@ export function DraftCard({ row }: { row: DraftRow }): ReactElement {
   const { colors } = useTheme();
   const navigation = useNavigation();
   const { deleteDraft } = useDraftActions();
-  const cancelMemory = useCancelMemory();
+  const deleteKeptMemory = useDeleteKeptMemory();
   const [isConfirming, setIsConfirming] = useState(false);
   const isLocal = row.type === 'draft';
   const content = isLocal ? row.draft : row.memory;
@@ -29,9 +29,7 @@ export function DraftCard({ row }: { row: DraftRow }): ReactElement {
   const title = content.title || t('draft.untitled');
   const details = [
     name ? t('to', { name }) : t('draft.noRecipient'),
-    isLocal
-      ? t('draft.edited', { date: formatInstantDate(row.draft.updatedAt) })
-      : t('sections.kept'),
+    isLocal ? t('draft.edited', { date: formatInstantDate(row.draft.updatedAt) }) : t('draft.kept'),
   ].join(' · ');
   const status = isEdit ? (
     <Pill tone="accent" icon="create-outline" label={t('draft.unsavedChanges')} />
@@ -52,7 +50,7 @@ export function DraftCard({ row }: { row: DraftRow }): ReactElement {
         style={styles.main}
       >
         <View style={[styles.blankStamp, { borderColor: colors.outline }]}>
-          <Icon name="pencil-outline" color="textMuted" />
+          <Icon name="create-outline" color="textMuted" />
         </View>
         <View style={styles.text}>
           <Text variant="cardTitle" color={content.title ? 'text' : 'textMuted'} numberOfLines={2}>
@@ -75,7 +73,9 @@ export function DraftCard({ row }: { row: DraftRow }): ReactElement {
         <DeleteDraftDialog
           message={t(isEdit ? 'draft.discardMessage' : 'draft.deleteMessage', { title })}
           onDelete={() =>
-            isLocal ? deleteDraft(content.id) : cancelMemory.mutateAsync({ memoryId: content.id })
+            isLocal
+              ? deleteDraft(content.id)
+              : deleteKeptMemory.mutateAsync({ memoryId: content.id })
           }
           onDismiss={() => setIsConfirming(false)}
         />

@@ -20,7 +20,7 @@ export function EmptyTab(props: { tab: HomeTab; hasSentMemories: boolean }): Rea
   if (tab !== 'scheduled') {
     return (
       <EmptyState
-        icon={tab === 'drafts' ? 'pencil-outline' : 'mail-open-outline'}
+        icon={tab === 'drafts' ? 'create-outline' : 'mail-open-outline'}
         title={t(`empty.${tab}`)}
         message={t(`empty.${tab}Message`)}
       />

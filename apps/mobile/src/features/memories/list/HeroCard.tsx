@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { skyColors, spacing } from '@yearpost/theme';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { MemorySummary } from '../../../api/types';
 import { Sky, Text, Touchable } from '../../../components';
@@ -22,11 +22,11 @@ export function HeroCard(props: { memory: MemorySummary; today: string }): React
       ? t('hero.delivering')
       : t('hero.next', { when: formatTimeUntil(memory.localDateTime, today) });
   const date = `${formatDate(memory.localDateTime)}, ${formatDeliveryTime(memory)}`;
-  const details = `${formatRecipient(memory)} · ${date}`;
+  const recipient = formatRecipient(memory);
 
   return (
     <Touchable
-      label={[memory.title, details, overline].join(', ')}
+      label={[memory.title, recipient, date, overline].join(', ')}
       onPress={() => navigation.navigate('MemoryDetail', { memoryId: memory.id })}
     >
       <Sky variant="hero" style={styles.sky}>
@@ -36,9 +36,14 @@ export function HeroCard(props: { memory: MemorySummary; today: string }): React
         <Text variant="headline" numberOfLines={2} style={styles.text}>
           {memory.title}
         </Text>
-        <Text variant="caption" numberOfLines={3} style={styles.text}>
-          {details}
-        </Text>
+        <View style={styles.details}>
+          <Text variant="caption" numberOfLines={1} style={[styles.text, styles.recipient]}>
+            {recipient} ·
+          </Text>
+          <Text variant="caption" style={styles.text}>
+            {date}
+          </Text>
+        </View>
       </Sky>
     </Touchable>
   );
@@ -47,5 +52,7 @@ export function HeroCard(props: { memory: MemorySummary; today: string }): React
 const styles = StyleSheet.create({
   sky: { gap: spacing.xs, padding: spacing.lg, paddingBottom: HORIZON_HEIGHT },
   overline: { color: skyColors.textAccent, marginBottom: 2 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+  recipient: { maxWidth: '100%' },
   text: { color: skyColors.text },
 });
