@@ -34,7 +34,7 @@ export function createMemoryServices(overrides: Partial<Services> = {}): MemoryS
       play: jest.fn(async (_uri, listener) => ({
         pause: async () => undefined,
         resume: async () => undefined,
-        seek: async (positionMs) => listener.onProgress(positionMs),
+        seek: async (positionMs: number) => listener.onProgress(positionMs),
         stop: async () => listener.onEnd(),
       })),
     },

@@ -13,6 +13,7 @@ export function HtmlDateTimePicker({
   onChange,
 }: DateTimePickerProps): ReactElement {
   const { colors, isDark } = useTheme();
+  const colorScheme = isDark ? 'dark' : 'light';
   return (
     <input
       type={mode}
@@ -32,7 +33,7 @@ export function HtmlDateTimePicker({
         borderRadius: radii.sm,
         background: colors.primaryContainer,
         color: colors.text,
-        colorScheme: isDark ? 'dark' : 'light',
+        colorScheme,
         fontFamily: typography.bodyStrong.fontFamily,
         fontSize: typography.bodyStrong.fontSize,
       }}
