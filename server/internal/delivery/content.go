@@ -65,7 +65,7 @@ func (c content) buildRecipientEmail() message.Email {
 		"That day has come, and it is yours to open whenever you are ready.",
 	}
 	if c.forwardedBy != nil {
-		paragraphs[2] = fmt.Sprintf("%s has now passed it on to you. Open it whenever you are ready.", *c.forwardedBy)
+		paragraphs[2] = c.describeForward("it") + " Open it whenever you are ready."
 	}
 	return message.Email{
 		Subject:    fmt.Sprintf("A memory from %s: %s", c.senderName, memory.title),
@@ -105,8 +105,8 @@ func (c content) buildCollectionEmail() message.Email {
 		Heading: fmt.Sprintf("%d memories have been waiting for you", count),
 		Paragraphs: []string{
 			fmt.Sprintf("Dear %s,", c.lovedOneName),
-			fmt.Sprintf("%s made these memories for you and asked Yearpost to keep them safe. %s has now passed them on to you.",
-				c.senderName, *c.forwardedBy),
+			fmt.Sprintf("%s made these memories for you and asked Yearpost to keep them safe. %s",
+				c.senderName, c.describeForward("them")),
 		},
 		Button: &message.Button{Label: "Open your memories", URL: c.url},
 	}
@@ -122,6 +122,14 @@ func (c content) buildCollectionEmail() message.Email {
 	return email
 }
 
+// describeForward returns a sentence on who passed on the memories that pronoun stands for.
+func (c content) describeForward(pronoun string) string {
+	if *c.forwardedBy == c.senderName {
+		return fmt.Sprintf("The time has come to hand %s over.", pronoun)
+	}
+	return fmt.Sprintf("%s has now passed %s on to you.", *c.forwardedBy, pronoun)
+}
+
 // buildText returns the text message. Its own words stay in the GSM alphabet, which fits more in a
 // part, and it ends with the link, so that no punctuation is taken for part of it.
 func (c content) buildText() string {
@@ -129,10 +137,9 @@ func (c content) buildText() string {
 	var text string
 	switch {
 	case len(c.memories) > 1:
-		text = fmt.Sprintf("%s made %d memories for you. %s has passed them on. Open them:",
-			c.senderName, len(c.memories), *c.forwardedBy)
+		text = fmt.Sprintf("%s made %d memories for you. %s Open them:", c.senderName, len(c.memories), c.describeForward("them"))
 	case c.forwardedBy != nil:
-		text = fmt.Sprintf("%s made a memory for you on %s. %s has passed it on. Open it:", c.senderName, writtenOn, *c.forwardedBy)
+		text = fmt.Sprintf("%s made a memory for you on %s. %s Open it:", c.senderName, writtenOn, c.describeForward("it"))
 	case c.isTrusted:
 		text = fmt.Sprintf("%s made a memory for %s. You are the trusted contact. Open it and pass it on:", c.senderName, c.lovedOneName)
 	default:

@@ -46,7 +46,7 @@ func (s *Service) startDueMemories(ctx context.Context) error {
 // startBatch returns the ids that it claimed, also when the transaction then failed.
 func (s *Service) startBatch(ctx context.Context, batchSize int, excludedIDs []uuid.UUID) ([]uuid.UUID, error) {
 	var ids []uuid.UUID
-	err := s.deps.RunTransaction(ctx, func(tx platform.Transaction) error {
+	err := s.runBatchTransaction(ctx, func(tx platform.Transaction) error {
 		claimed, err := tx.ClaimDueMemories(ctx, db.ClaimDueMemoriesParams{
 			Now: s.deps.Clock.Now(), ExcludedIds: excludedIDs, RowLimit: batchSize,
 		})
@@ -95,7 +95,7 @@ func (s *Service) startMemories(ctx context.Context, tx platform.Transaction, id
 
 func (s *Service) startDueRetries(ctx context.Context) error {
 	for claimedCount := claimBatchSize; claimedCount == claimBatchSize; {
-		err := s.deps.RunTransaction(ctx, func(tx platform.Transaction) error {
+		err := s.runBatchTransaction(ctx, func(tx platform.Transaction) error {
 			attempts, err := tx.ClaimDueRetries(ctx, db.ClaimDueRetriesParams{Now: s.deps.Clock.Now(), RowLimit: claimBatchSize})
 			if err != nil {
 				return err

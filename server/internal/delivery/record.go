@@ -18,7 +18,7 @@ func (s *Service) recordOutcomes(ctx context.Context, outcomes []outcome) error 
 		memoryIDs[index] = outcome.memoryID
 		outcomesByDelivery[outcome.deliveryID] = outcome
 	}
-	return s.deps.RunTransaction(ctx, func(tx platform.Transaction) error {
+	return s.runBatchTransaction(ctx, func(tx platform.Transaction) error {
 		memories, err := lockMemories(ctx, tx, memoryIDs)
 		if err != nil {
 			return err

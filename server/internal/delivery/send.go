@@ -24,7 +24,7 @@ type outgoing []db.ListDeliveriesToSendRow
 
 // loadMessages returns the messages whose attempt in attempts has no outcome yet.
 func (s *Service) loadMessages(ctx context.Context, attempts map[uuid.UUID]int) ([]outgoing, error) {
-	rows, err := s.deps.Queries.ListDeliveriesToSend(ctx, slices.Collect(maps.Keys(attempts)))
+	rows, err := newBatchQueries(s.deps.Pool).ListDeliveriesToSend(ctx, slices.Collect(maps.Keys(attempts)))
 	if err != nil {
 		return nil, fmt.Errorf("load %d deliveries: %w", len(attempts), err)
 	}

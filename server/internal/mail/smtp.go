@@ -44,7 +44,12 @@ type SMTPConfig struct {
 	RootCAs *x509.CertPool
 }
 
-type connectionPool = puddle.Pool[*smtp.Client]
+type pooledClient struct {
+	*smtp.Client
+	hasSent bool
+}
+
+type connectionPool = puddle.Pool[*pooledClient]
 
 // SMTPSender is a Sender that keeps pools of connections to one relay.
 type SMTPSender struct {
@@ -95,20 +100,21 @@ func (s *SMTPSender) Send(ctx context.Context, message Message) error {
 		if err != nil {
 			return fmt.Errorf("connect to SMTP relay: %w", err)
 		}
-		isReused := connection.CreationTime().Before(start)
-		if isReused && connection.IdleDuration() > maxIdleTime {
+		client := connection.Value()
+		if client.hasSent && connection.IdleDuration() > maxIdleTime {
 			connection.Destroy()
 			continue
 		}
-		if err = connection.Value().UpdateDeadline(smtpTimeout); err == nil {
-			err = transmit(connection.Value(), encoded)
+		if err = client.UpdateDeadline(smtpTimeout); err == nil {
+			err = transmit(client.Client, encoded)
 		}
 		if err == nil {
+			client.hasSent = true
 			connection.Release()
 			return nil
 		}
 		connection.Destroy()
-		if !isReused || !errors.Is(err, errConnectionUnusable) || time.Since(start) > smtpTimeout {
+		if !client.hasSent || !errors.Is(err, errConnectionUnusable) || time.Since(start) > smtpTimeout {
 			return err
 		}
 	}
@@ -121,10 +127,13 @@ func (s *SMTPSender) Close() {
 }
 
 func newConnectionPool(client *gomail.Client, size int) (*connectionPool, error) {
-	pool, err := puddle.NewPool(&puddle.Config[*smtp.Client]{
-		Constructor: client.DialToSMTPClientWithContext,
+	pool, err := puddle.NewPool(&puddle.Config[*pooledClient]{
+		Constructor: func(ctx context.Context) (*pooledClient, error) {
+			connection, err := client.DialToSMTPClientWithContext(ctx)
+			return &pooledClient{Client: connection}, err
+		},
 		// No QUIT: after a failed transaction the relay's state is unknown, and it may not answer.
-		Destructor: func(connection *smtp.Client) { _ = connection.Close() },
+		Destructor: func(connection *pooledClient) { _ = connection.Close() },
 		MaxSize:    int32(size),
 	})
 	if err != nil {
