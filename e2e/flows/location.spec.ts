@@ -10,6 +10,7 @@ import { buildBox, buildMp4 } from '../../apps/mobile/test/media/mp4';
 import {
   confirmSchedule,
   getButton,
+  listScheduledMemories,
   pickPhotos,
   waitUntilScheduled,
   writeMemory,
@@ -57,6 +58,12 @@ async function fetchAttribute(page: Page, element: Locator, attribute: string) {
   return response.body();
 }
 
+function expectCleanJpeg(bytes: Uint8Array) {
+  expect(containsBytes(bytes, [0xff, 0xd8, 0xff])).toBe(true);
+  const traces = [LOCATION, 'Exif\0\0', 'ns.adobe.com', 'Our house'];
+  expect(traces.filter((trace) => containsBytes(bytes, trace))).toEqual([]);
+}
+
 test('a photo with GPS data has none when it is downloaded from the open page', async ({
   page,
   server,
@@ -65,20 +72,23 @@ test('a photo with GPS data has none when it is downloaded from the open page', 
 
   await deliverAndOpen(page, server);
 
-  const link = page.locator('a[data-download-url]');
   const downloads = [
-    await fetchAttribute(page, link, 'data-download-url'),
-    await fetchAttribute(page, link.getByRole('img'), 'src'),
+    await fetchAttribute(page, page.locator('a[data-download-url]'), 'data-download-url'),
     // The archive stores media uncompressed, so a scan of its bytes covers the photo.
     await fetchAttribute(page, page.getByRole('link', { name: /^Download all/ }), 'href'),
   ];
-  for (const download of downloads) {
-    expect(containsBytes(download, [0xff, 0xd8, 0xff])).toBe(true);
-    const found = [LOCATION, 'Exif\0\0', 'ns.adobe.com', 'Our house'].filter((text) =>
-      containsBytes(download, text),
-    );
-    expect(found).toEqual([]);
-  }
+  downloads.forEach(expectCleanJpeg);
+});
+
+test('the thumbnail of a photo with GPS data has none', async ({ page, account }) => {
+  await addPhotoWithLocation(page);
+
+  await confirmSchedule(page);
+  await waitUntilScheduled(page);
+
+  const [memory] = await listScheduledMemories(account);
+  const response = await page.request.get(memory?.media[0]?.thumbnailUrl ?? '');
+  expectCleanJpeg(await response.body());
 });
 
 test('a photo that was taken sideways arrives upright', async ({ page, server }) => {
@@ -86,9 +96,9 @@ test('a photo that was taken sideways arrives upright', async ({ page, server })
 
   await deliverAndOpen(page, server);
 
-  const thumbnail = page.locator('a[data-download-url] img');
-  await expect(thumbnail).toHaveJSProperty('naturalWidth', 480);
-  await expect(thumbnail).toHaveJSProperty('naturalHeight', 640);
+  const photo = page.locator('a[data-download-url] img');
+  await expect(photo).toHaveJSProperty('naturalWidth', 1200);
+  await expect(photo).toHaveJSProperty('naturalHeight', 1600);
 });
 
 test('a video of several chunks arrives with only its location overwritten', async ({
