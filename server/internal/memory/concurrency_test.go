@@ -98,7 +98,7 @@ func TestCancelWaitsForAClaimInProgressAndRefundsNothing(t *testing.T) {
 	memory, ctx, pool := f.scheduleAt(testkit.ShortRangeDate), t.Context(), f.server.Deps.Pool
 	claim, err := pool.Begin(ctx)
 	require.NoError(t, err)
-	defer claim.Rollback(ctx)
+	defer func() { _ = claim.Rollback(ctx) }()
 	_, err = claim.Exec(ctx, "UPDATE memories SET status = 'delivering'")
 	require.NoError(t, err)
 

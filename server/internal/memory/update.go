@@ -22,7 +22,7 @@ func (s *Service) StageMedia(ctx context.Context, userID, memoryID uuid.UUID, de
 			return err
 		}
 		state.Status = api.MemoryStatus(c.memory.Status)
-		state.Uploads, err = upload.Stage(ctx, c.queries, s.deps.Keyring, memoryID, declarations, c.now)
+		state.Uploads, err = upload.New(s.deps).Stage(ctx, c.queries, memoryID, declarations, c.now)
 		return err
 	})
 	return state, err

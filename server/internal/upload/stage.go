@@ -6,29 +6,32 @@ package upload
 import (
 	"context"
 	"crypto/subtle"
+	"errors"
+	"io"
 	"time"
 
 	"github.com/google/uuid"
 
 	"yearpost.app/server/api"
+	"yearpost.app/server/internal/blob"
 	"yearpost.app/server/internal/db"
 	"yearpost.app/server/internal/encryption"
 	"yearpost.app/server/internal/problem"
 )
 
 // Stage replaces the staged files of a memory with declarations, and returns each file's stored
-// offset. A file that is declared again unchanged keeps its bytes; a staged file whose key or size
-// has changed starts again.
-func Stage(ctx context.Context, queries *db.Queries, keyring *encryption.Keyring, memoryID uuid.UUID, declarations []api.MediaDeclaration, now time.Time) ([]api.Upload, error) {
+// offset. A file that is declared again unchanged keeps its bytes. A staged file starts again if its
+// key or size has changed, or if its blob has lost bytes.
+func (s *Service) Stage(ctx context.Context, queries *db.Queries, memoryID uuid.UUID, declarations []api.MediaDeclaration, now time.Time) ([]api.Upload, error) {
 	if err := validateDeclarations(declarations); err != nil {
 		return nil, err
 	}
-	if err := deleteOutdatedItems(ctx, queries, keyring, memoryID, declarations); err != nil {
+	if err := s.deleteOutdatedItems(ctx, queries, memoryID, declarations); err != nil {
 		return nil, err
 	}
 	rows := make([]db.StageMediaItemParams, len(declarations))
 	for position, declaration := range declarations {
-		rows[position] = newStagedRow(keyring, memoryID, declaration, position, now)
+		rows[position] = newStagedRow(s.deps.Keyring, memoryID, declaration, position, now)
 	}
 	if err := queries.StageMediaItem(ctx, rows).Close(); err != nil {
 		return nil, err
@@ -36,7 +39,7 @@ func Stage(ctx context.Context, queries *db.Queries, keyring *encryption.Keyring
 	return listUploads(ctx, queries, memoryID, declarations)
 }
 
-func deleteOutdatedItems(ctx context.Context, queries *db.Queries, keyring *encryption.Keyring, memoryID uuid.UUID, declarations []api.MediaDeclaration) error {
+func (s *Service) deleteOutdatedItems(ctx context.Context, queries *db.Queries, memoryID uuid.UUID, declarations []api.MediaDeclaration) error {
 	items, err := queries.ListMediaItems(ctx, memoryID)
 	if err != nil || len(items) == 0 {
 		return err
@@ -47,19 +50,41 @@ func deleteOutdatedItems(ctx context.Context, queries *db.Queries, keyring *encr
 		if declaration == nil {
 			continue
 		}
-		key, err := keyring.Unwrap(item.KeyID, item.EncKeyWrapped)
+		isReusable, err := s.isReusable(ctx, item, *declaration)
 		if err != nil {
 			return err
 		}
-		isUnchanged := subtle.ConstantTimeCompare(key, declaration.Key) == 1 &&
-			item.Bytes == declaration.Bytes && item.Type == db.MediaType(declaration.Type)
-		if isUnchanged {
+		if isReusable {
 			keptIDs = append(keptIDs, item.ID)
 		} else if !item.IsStaged {
 			return problem.New(api.ProblemCodeMediaConflict, "media %s is committed with another key, size or type", item.ID)
 		}
 	}
 	return queries.DeleteStagedMediaItemsExcept(ctx, db.DeleteStagedMediaItemsExceptParams{MemoryID: memoryID, KeptIds: keptIDs})
+}
+
+// isReusable reports whether the stored bytes of item are a prefix of the declared file.
+func (s *Service) isReusable(ctx context.Context, item db.MediaItem, declaration api.MediaDeclaration) (bool, error) {
+	key, err := s.deps.Keyring.Unwrap(item.KeyID, item.EncKeyWrapped)
+	if err != nil {
+		return false, err
+	}
+	isUnchanged := subtle.ConstantTimeCompare(key, declaration.Key) == 1 &&
+		item.Bytes == declaration.Bytes && item.Type == db.MediaType(declaration.Type)
+	if !isUnchanged || !item.IsStaged || item.StoredBytes == 0 {
+		return isUnchanged, nil
+	}
+	// After a restore from backup, a row can be ahead of its blob.
+	ciphertext, err := s.deps.Blobs.Open(ctx, item.StorageKey)
+	if errors.Is(err, blob.ErrNotFound) {
+		return false, nil
+	}
+	if err != nil {
+		return false, err
+	}
+	defer ciphertext.Close()
+	size, err := ciphertext.Seek(0, io.SeekEnd)
+	return size >= item.StoredBytes, err
 }
 
 func newStagedRow(keyring *encryption.Keyring, memoryID uuid.UUID, declaration api.MediaDeclaration, position int, now time.Time) db.StageMediaItemParams {

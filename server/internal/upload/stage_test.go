@@ -116,6 +116,17 @@ func TestFileDeclaredUnderANewKeyStartsAgain(t *testing.T) {
 	f.requireIntactDownload()
 }
 
+func TestFileWhoseBlobIsMissingStartsAgain(t *testing.T) {
+	f := newFixture(t)
+	f.sendRemainder(0).RequireStatus(http.StatusOK)
+	require.NoError(t, f.server.Blobs.Delete(t.Context(), f.server.Blobs.ListKeys()[0]))
+
+	require.Zero(t, f.getStoredOffset())
+	f.sendRemainder(0).RequireStatus(http.StatusOK)
+
+	f.requireIntactDownload()
+}
+
 func TestMediaIDOfAnotherMemoryIsRefusedAndLeftUnchanged(t *testing.T) {
 	f := newFixture(t)
 	f.sendRemainder(0).RequireStatus(http.StatusOK)
