@@ -120,6 +120,19 @@ func TestTheExportHoldsRepliesAndLovedOnes(t *testing.T) {
 	require.Contains(t, entries["account.json"], recipientEmail)
 }
 
+func TestTheExportHoldsACancelledMemoryOnlyIfItWasKeptAsADraft(t *testing.T) {
+	t.Parallel()
+	f := scheduleMemory(t, testkit.MemoryInput{Title: "Kept"})
+	discarded := f.sender.ScheduleMemory(testkit.MemoryInput{LovedOneID: f.memory.LovedOneID, Title: "Discarded"})
+	f.sender.Delete(testkit.GetMemoryPath(f.memory.ID) + "?keepContent=true").RequireStatus(http.StatusNoContent)
+	f.sender.Delete(testkit.GetMemoryPath(discarded.ID)).RequireStatus(http.StatusNoContent)
+
+	entries := f.downloadZIP(f.createExportURL())
+
+	require.Contains(t, entries["2027-07-10 Kept/index.html"], testkit.DefaultText)
+	require.NotContains(t, entries["index.html"], "Discarded")
+}
+
 func TestTheExportHoldsNothingOfAnotherAccount(t *testing.T) {
 	t.Parallel()
 	f := scheduleMemory(t, testkit.MemoryInput{})

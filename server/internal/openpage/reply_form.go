@@ -17,7 +17,7 @@ import (
 type replyForm struct {
 	Reaction string
 	Note     formField
-	// IsRefused is set when the role had already sent another reply.
+	// IsRefused is set when the form was posted and not stored.
 	IsRefused bool
 }
 
@@ -62,7 +62,7 @@ func (h *handlers) submitReply(c *gin.Context, visit visit) error {
 	form := replyForm{Reaction: c.PostForm("reaction"), Note: formField{Value: c.PostForm("note")}}
 	content, err := reply.ParseContent(form.Reaction, form.Note.Value)
 	if err != nil {
-		form.Note.Error = describeReplyError(err)
+		form.IsRefused, form.Note.Error = true, describeReplyError(err)
 		return h.writeMemoryPage(c, http.StatusUnprocessableEntity, visit, submittedForms{Reply: form})
 	}
 	err = reply.New(h.deps).Send(c, visit.Memory, visit.getAuthor(), content)

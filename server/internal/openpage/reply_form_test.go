@@ -147,10 +147,12 @@ func TestASecondReplyIsShownBackToItsWriter(t *testing.T) {
 	f := deliverMemory(t, testkit.MemoryInput{})
 	f.postNote("Thank you")
 
-	page := string(f.postNote("One more thing").Body)
+	for _, note := range []string{"One more thing", strings.Repeat("Too long. ", 51)} {
+		page := string(f.postNote(note).Body)
 
-	require.Contains(t, page, "this one wasn’t sent")
-	require.Contains(t, page, "One more thing")
+		require.Contains(t, page, "this one wasn’t sent")
+		require.Contains(t, page, note)
+	}
 }
 
 func TestATrustedContactsNoteIsHiddenFromTheOtherLinks(t *testing.T) {

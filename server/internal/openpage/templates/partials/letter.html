@@ -42,7 +42,7 @@
 
 {{define "voice"}}
 <div class="voice" data-name="{{.Name}}">
-  <audio class="screen-only" src="{{.URL}}" controls preload="none" aria-label="{{.Name}}"></audio>
+  <audio class="screen-only" src="{{.URL}}" controls preload="metadata" aria-label="{{.Name}}"></audio>
   <p class="print-only hint">{{.Name}} · {{.Duration}}</p>
   <div class="voice-player screen-only" hidden>
     <button class="play-button" type="button">{{template "icon" "play"}}{{template "icon" "pause"}}</button>
