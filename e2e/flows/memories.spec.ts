@@ -15,8 +15,11 @@ import {
 } from '../support/home';
 import { expect, signIn, test } from '../support/test';
 
-test('a memory is delivered by email after the plan has lapsed', async (fixtures) => {
-  const { page, server, account } = fixtures;
+test('a memory is delivered by email after the plan has lapsed', async ({
+  page,
+  server,
+  account,
+}) => {
   await account.buy('monthly');
   await scheduleSampleMemory(account);
   await server.setClock('2027-07-10T06:58:00Z');
@@ -33,8 +36,12 @@ test('a memory is delivered by email after the plan has lapsed', async (fixtures
   await expect(getMemoryRow(page)).toHaveAccessibleName(/Delivered/);
 });
 
-test('the sender sees a reply arrive live, and a second reply is refused', async (fixtures) => {
-  const { page, context, server, account } = fixtures;
+test('the sender sees a reply arrive live, and a second reply is refused', async ({
+  page,
+  context,
+  server,
+  account,
+}) => {
   const memory = await scheduleSampleMemory(account);
   await server.setClock(IN_SIX_MONTHS.instant);
   await signIn(page, account);
@@ -58,8 +65,10 @@ test('the sender sees a reply arrive live, and a second reply is refused', async
   expect((await account.getMemory(memory.id)).replies).toHaveLength(1);
 });
 
-test('moving a memory 3 years ahead swaps its short credit for a long one', async (fixtures) => {
-  const { page, account } = fixtures;
+test('moving a memory 3 years ahead swaps its short credit for a long one', async ({
+  page,
+  account,
+}) => {
   await account.buy('single');
   await scheduleSampleMemory(account);
   await signIn(page, account);
@@ -116,8 +125,11 @@ test('a memory cannot be edited in its last 5 minutes', async ({ page, server, a
   await expect(page.getByRole('button', { name: 'Reschedule' })).toBeHidden();
 });
 
-test('the lists show their last content after an offline restart', async (fixtures) => {
-  const { page, server, account } = fixtures;
+test('the lists show their last content after an offline restart', async ({
+  page,
+  server,
+  account,
+}) => {
   await scheduleSampleMemory(account);
   await signIn(page, account);
   await expect
@@ -132,8 +144,11 @@ test('the lists show their last content after an offline restart', async (fixtur
   await expect(getCreditsBanner(page, 2, 0)).toBeVisible();
 });
 
-test('a failed memory goes to a corrected address at no credit', async (fixtures) => {
-  const { page, server, account } = fixtures;
+test('a failed memory goes to a corrected address at no credit', async ({
+  page,
+  server,
+  account,
+}) => {
   await scheduleSampleMemory(account, { email: 'lise@bounce.example' });
   await server.setClock(IN_SIX_MONTHS.instant);
   await signIn(page, account);
