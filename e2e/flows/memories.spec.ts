@@ -51,17 +51,17 @@ test('the sender sees a reply arrive live, and a second reply is refused', async
   const [firstPage, secondPage] = [await context.newPage(), await context.newPage()];
   await Promise.all([firstPage.goto(link), secondPage.goto(link)]);
 
-  await firstPage.getByText('❤️').click();
-  await firstPage.getByRole('textbox').fill('Come for soup on Sunday.');
-  await firstPage.getByRole('button', { name: /^Send/ }).click();
+  await firstPage.getByRole('radio', { name: 'Love' }).check();
+  await firstPage.getByLabel('Your note').fill('Come for soup on Sunday.');
+  await firstPage.getByRole('button', { name: 'Send reply' }).click();
 
   await expect(page.getByText('Come for soup on Sunday.')).toBeVisible();
   await expect(page.getByText('❤️')).toBeVisible();
 
-  await secondPage.getByRole('textbox').fill('And bring bread.');
-  await secondPage.getByRole('button', { name: /^Send/ }).click();
+  await secondPage.getByLabel('Your note').fill('And bring bread.');
+  await secondPage.getByRole('button', { name: 'Send reply' }).click();
 
-  await expect(secondPage.getByRole('alert')).toContainText(/already/);
+  await expect(secondPage.getByRole('alert')).toContainText('only one reply');
   expect((await account.getMemory(memory.id)).replies).toHaveLength(1);
 });
 
@@ -133,7 +133,7 @@ test('the lists show their last content after an offline restart', async ({
   await scheduleSampleMemory(account);
   await signIn(page, account);
   await expect
-    .poll(() => page.evaluate(() => localStorage.getItem('queryCache')))
+    .poll(() => page.evaluate(() => Object.values(localStorage).join()))
     .toMatch(new RegExp(`(?=.*${MEMORY_TITLE})(?=.*expiries)`));
 
   await blockServer(page, server);

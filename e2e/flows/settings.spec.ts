@@ -75,7 +75,7 @@ test('the update switch goes back when the change cannot be saved', async ({ pag
 
   await updatesSwitch.click();
 
-  await expect(page.getByRole('alert').filter({ hasText: "You're offline" })).toBeVisible();
+  await expect(page.getByRole('status').filter({ hasText: "You're offline" })).toBeVisible();
   await expect(updatesSwitch).not.toBeChecked();
 });
 

@@ -1,5 +1,6 @@
 import { readDemoPhoto, readDemoVoice } from '../support/account';
 import { capture } from '../support/capture';
+import { writeMemory } from '../support/composer';
 import {
   blockServer,
   getMemoryRow,
@@ -20,12 +21,6 @@ test('Home with the demo family', async ({ page, context, server }) => {
   await signInToDemo(page, server);
   await expect(getMemoryRow(page, 'Ten years of us')).toBeVisible();
   await capture(page, 'home-with-failure');
-
-  await selectTab(page, 'Drafts');
-  await capture(page, 'home-drafts');
-  await pressButton(page, /^Delete draft/);
-  await capture(page, 'home-delete-draft');
-  await pressButton(page, 'Keep it');
 
   await selectTab(page, 'Delivered');
   await capture(page, 'home-delivered');
@@ -53,6 +48,26 @@ test('Home with scheduled memories', async ({ page, account }) => {
   await signIn(page, account);
   await expect(getMemoryRow(page, 'Ten years of us')).toBeVisible();
   await capture(page, 'home');
+});
+
+test('Home with a draft on this phone', async ({ page, server }) => {
+  await signInToDemo(page, server);
+  await writeMemory(page, { title: 'For your ninetieth' });
+  await pressButton(page, 'Close');
+  await selectTab(page, 'Drafts');
+  await expect(getMemoryRow(page, 'For your ninetieth')).toBeVisible();
+  await capture(page, 'home-drafts');
+  await pressButton(page, 'Delete draft “For your ninetieth”');
+  await capture(page, 'home-delete-draft');
+});
+
+test('the memories of one loved one', async ({ page, server }) => {
+  await signInToDemo(page, server);
+  await selectTab(page, 'Loved ones');
+  await pressButton(page, /^Mia/);
+  await pressButton(page, '2 scheduled memories');
+  await expect(getMemoryRow(page, 'Your first snow')).toBeVisible();
+  await capture(page, 'loved-one-memories');
 });
 
 test('empty Home', async ({ page, account }) => {

@@ -51,7 +51,7 @@ export function AccountSection({ user }: { user: User }): ReactElement {
             {user.displayName}
           </Text>
           <Text variant="caption" color="textMuted">
-            {t('memberSince', { year: new Date(user.createdAt).getFullYear() })}
+            {user.email}
           </Text>
         </View>
       </View>

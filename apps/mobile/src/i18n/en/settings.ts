@@ -6,7 +6,6 @@ export const settings = {
     appearance: 'Appearance',
     data: 'Your data',
   },
-  memberSince: 'Writing to the future since {{year}}',
   appearance: { system: 'Automatic', light: 'Light', dark: 'Dark' },
   notifications: {
     title: 'Email me updates',

@@ -29,7 +29,7 @@ export function CreditsBanner(): ReactElement {
       <View style={styles.balances}>
         {credits ? (
           (['short', 'long'] as const).map((kind) => (
-            <Text key={kind} {...textProps}>
+            <Text key={kind} {...textProps} style={styles.balance}>
               <Text {...textProps} style={styles.count}>
                 {credits[kind]}
               </Text>{' '}
@@ -56,5 +56,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
   },
   balances: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  balance: { flexGrow: 1 },
   count: { fontFamily: fonts.sansBold },
 });

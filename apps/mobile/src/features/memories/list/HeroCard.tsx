@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { skyColors, spacing } from '@yearpost/theme';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { MemorySummary } from '../../../api/types';
 import { Sky, Text, Touchable } from '../../../components';
 import { formatDate, formatTimeUntil } from '../../../i18n/format';
 import { formatDeliveryTime, formatRecipient } from '../memoryText';
 
-/** Keeps the text above the bright horizon. */
+/** Keeps the text above the bright horizon, which rises as the card grows. */
 const HORIZON_HEIGHT = 84;
 
 /** The next memory to be delivered. */
@@ -17,6 +17,7 @@ export function HeroCard(props: { memory: MemorySummary; today: string }): React
   const { memory, today } = props;
   const { t } = useTranslation('memories');
   const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
   const overline =
     memory.status === 'delivering'
       ? t('hero.delivering')
@@ -29,7 +30,7 @@ export function HeroCard(props: { memory: MemorySummary; today: string }): React
       label={[memory.title, recipient, date, overline].join(', ')}
       onPress={() => navigation.navigate('MemoryDetail', { memoryId: memory.id })}
     >
-      <Sky variant="hero" style={styles.sky}>
+      <Sky variant="hero" style={[styles.sky, { paddingBottom: HORIZON_HEIGHT * fontScale }]}>
         <Text variant="overline" style={styles.overline}>
           {overline}
         </Text>
@@ -50,7 +51,7 @@ export function HeroCard(props: { memory: MemorySummary; today: string }): React
 }
 
 const styles = StyleSheet.create({
-  sky: { gap: spacing.xs, padding: spacing.lg, paddingBottom: HORIZON_HEIGHT },
+  sky: { gap: spacing.xs, padding: spacing.lg },
   overline: { color: skyColors.textAccent, marginBottom: 2 },
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
   recipient: { maxWidth: '100%' },
