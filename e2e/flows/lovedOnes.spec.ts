@@ -157,7 +157,7 @@ test('a loved one with no scheduled memory can be deleted', async ({ page, accou
   await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
 
   await expect(
-    page.getByRole('heading', { name: 'Who would you like to write to?' }),
+    page.getByRole('heading', { name: 'Start with someone who matters to you' }),
   ).toBeVisible();
 });
 

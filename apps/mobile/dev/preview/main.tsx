@@ -16,4 +16,7 @@ const apiUrl: string =
   globalThis.YEARPOST_API_URL ?? import.meta.env.VITE_API_URL ?? 'http://localhost:8080';
 const services = createPreviewServices({ apiUrl, billing: sandboxBilling });
 
+// A phone has its fonts from the start. A browser would load each on first use, and not offline.
+await Promise.allSettled(Array.from(document.fonts, (font) => font.load()));
+
 createRoot(document.getElementById('root')!).render(<DevApp services={services} />);

@@ -6,7 +6,15 @@ import { TONES, useToneColors, type Tone } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-const AVATAR_TONES: Tone[] = ['success', 'primary', 'accent'];
+const AVATAR_TONES: Tone[] = [
+  'accent',
+  'success',
+  'primary',
+  'accent',
+  'success',
+  'primary',
+  'accent',
+];
 
 interface AvatarProps {
   name: string;
@@ -17,7 +25,7 @@ export function Avatar({ name, size = 40 }: AvatarProps): ReactElement {
   // Destructuring iterates by code point, so a surrogate pair stays whole.
   const [initial] = name.trim().normalize('NFC').toUpperCase();
   // The tone depends only on the initial, so it is stable while a name is typed.
-  const tone = AVATAR_TONES[(initial?.codePointAt(0) ?? 1) % AVATAR_TONES.length] ?? 'primary';
+  const tone = AVATAR_TONES[(initial?.codePointAt(0) ?? 2) % AVATAR_TONES.length] ?? 'primary';
   const { background } = useToneColors(tone);
   const color = TONES[tone].foreground;
   const shape = { width: size, height: size, borderRadius: size / 2 };

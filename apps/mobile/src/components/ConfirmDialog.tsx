@@ -18,12 +18,17 @@ export function ConfirmDialog({
   destructive = false,
   loading = false,
   onConfirm,
+  onDismiss,
   children,
   ...dialogProps
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Dialog tone={destructive ? 'danger' : 'primary'} {...dialogProps}>
+    <Dialog
+      tone={destructive ? 'danger' : 'primary'}
+      onDismiss={() => !loading && onDismiss()}
+      {...dialogProps}
+    >
       {children}
       <Button
         label={confirmLabel}
@@ -31,7 +36,12 @@ export function ConfirmDialog({
         loading={loading}
         onPress={onConfirm}
       />
-      <Button label={cancelLabel ?? t('cancel')} variant="text" onPress={dialogProps.onDismiss} />
+      <Button
+        label={cancelLabel ?? t('cancel')}
+        variant="text"
+        disabled={loading}
+        onPress={onDismiss}
+      />
     </Dialog>
   );
 }

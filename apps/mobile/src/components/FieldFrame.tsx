@@ -44,11 +44,17 @@ export function FieldFrame({
   trailing,
   containerStyle,
   isFocused = false,
+  isEmpty = false,
   children,
-}: FieldFrameProps & { isFocused?: boolean; children: ReactNode }): ReactElement {
+}: FieldFrameProps & {
+  isFocused?: boolean;
+  isEmpty?: boolean;
+  children: ReactNode;
+}): ReactElement {
   const { colors } = useTheme();
   const emphasisColor = error ? 'danger' : 'primary';
   const isEmphasized = isFocused || Boolean(error);
+  const isLabelCentered = isEmpty && !isFocused;
   return (
     <View style={[styles.field, containerStyle]}>
       <View
@@ -63,9 +69,9 @@ export function FieldFrame({
       >
         <View style={styles.control}>
           {children}
-          <View aria-hidden style={styles.label}>
+          <View aria-hidden style={[styles.label, isLabelCentered && styles.centeredLabel]}>
             <Text
-              variant="footnote"
+              variant={isLabelCentered ? 'body' : 'footnote'}
               color={isEmphasized ? emphasisColor : 'textMuted'}
               numberOfLines={1}
             >
@@ -96,6 +102,7 @@ const styles = StyleSheet.create({
     right: spacing.xs,
     pointerEvents: 'none',
   },
+  centeredLabel: { bottom: spacing.sm, justifyContent: 'center' },
   trailing: { paddingRight: spacing.xs },
   hint: { paddingHorizontal: FIELD_PADDING },
 });

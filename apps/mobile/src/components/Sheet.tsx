@@ -43,15 +43,21 @@ function SheetContent({
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
 
+  // Back handlers run newest first. Subscribing only once lets a later dialog take precedence.
+  const onDismissRef = useRef(onDismiss);
+  useEffect(() => {
+    onDismissRef.current = onDismiss;
+  });
+
   useEffect(() => Keyboard.dismiss(), []);
   useEffect(() => {
     if (Platform.OS !== 'android') return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onDismiss();
+      onDismissRef.current();
       return true;
     });
     return () => subscription.remove();
-  }, [onDismiss]);
+  }, []);
 
   function handleSwipeDown(): void {
     onDismiss();
@@ -85,7 +91,10 @@ function SheetContent({
         animationConfigs={ANIMATION}
         backgroundComponent={null}
         handleComponent={SheetHandle}
-        style={[styles.sheet, { backgroundColor: colors.background }]}
+        style={[
+          styles.sheet,
+          { backgroundColor: colors.background, boxShadow: `0 -1px 0 ${colors.border}` },
+        ]}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View style={[styles.content, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>

@@ -11,10 +11,10 @@ import {
 import { SkyDrawing, type SkyScene } from './SkyDrawing';
 
 const SCENES = {
-  welcome: { hillRatio: 0.2, sunRatio: 0.105, nightRatio: 0.52, envelopeScale: 1 },
-  plain: { hillRatio: 0.2, sunRatio: 0.105, nightRatio: 0.52 },
-  hero: { hillRatio: 0.2, sunRatio: 0.09, nightRatio: 0.58 },
-  arch: { hillRatio: 0.2, sunRatio: 0.09, nightRatio: 0.5, envelopeScale: 0.86 },
+  welcome: { hillRatio: 0.2, sunRatio: 0.105, nightRatio: 0.52, hasEnvelope: true },
+  plain: { hillRatio: 0.2, sunRatio: 0.105, nightRatio: 0.52, hasEnvelope: false },
+  hero: { hillRatio: 0.2, sunRatio: 0.09, nightRatio: 0.58, hasEnvelope: false },
+  arch: { hillRatio: 0.2, sunRatio: 0.09, nightRatio: 0.5, hasEnvelope: true },
 } satisfies Record<string, SkyScene>;
 
 interface SkyProps {

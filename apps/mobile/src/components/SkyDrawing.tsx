@@ -20,7 +20,7 @@ export interface SkyScene {
   sunRatio: number;
   /** Vertical position of the second gradient stop. Text stays above it for contrast. */
   nightRatio: number;
-  envelopeScale?: number;
+  hasEnvelope: boolean;
 }
 
 /** Each star is [x, y, radius], with x and y as fractions of the drawing's size. */
@@ -70,6 +70,8 @@ export function SkyDrawing({ width, height, scene }: SkyDrawingProps): ReactElem
   const sunRadius = Math.min(width, height) * scene.sunRatio;
   const sun = { cx: width * 0.76, cy: height - hillHeight - sunRadius * 0.05 };
   const envelope = { x: width * 0.64, y: height * 0.48 };
+  // The envelope shrinks in a short drawing, to stay clear of the sun.
+  const envelopeScale = Math.min(1, 0.55 + height / 900);
 
   return (
     <Svg width={width} height={height}>
@@ -104,7 +106,7 @@ export function SkyDrawing({ width, height, scene }: SkyDrawingProps): ReactElem
       {HILLS.map(({ color, ridge }) => (
         <Path key={color} d={buildHillPath(ridge, width, height, hillHeight)} fill={color} />
       ))}
-      {scene.envelopeScale !== undefined && (
+      {scene.hasEnvelope && (
         <>
           <Path
             d={`M${width * 0.1} ${height * 0.88} Q${width * 0.2} ${height * 0.4} ${envelope.x} ${envelope.y - 8}`}
@@ -116,7 +118,7 @@ export function SkyDrawing({ width, height, scene }: SkyDrawingProps): ReactElem
             strokeDasharray="0.1 8"
           />
           <G
-            transform={`translate(${envelope.x} ${envelope.y}) rotate(9) scale(${scene.envelopeScale}) translate(${-ENVELOPE_WIDTH / 2} ${-ENVELOPE_HEIGHT / 2})`}
+            transform={`translate(${envelope.x} ${envelope.y}) rotate(9) scale(${envelopeScale}) translate(${-ENVELOPE_WIDTH / 2} ${-ENVELOPE_HEIGHT / 2})`}
           >
             <EnvelopeShape />
           </G>

@@ -32,7 +32,10 @@ export function TextField({
   const padding = useFieldPadding();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <FieldFrame {...{ label, error, hint, trailing, containerStyle, isFocused }}>
+    <FieldFrame
+      {...{ label, error, hint, trailing, containerStyle, isFocused }}
+      isEmpty={inputProps.value === '' && !inputProps.placeholder}
+    >
       <TextInput
         aria-label={label}
         accessibilityHint={error ?? hint}

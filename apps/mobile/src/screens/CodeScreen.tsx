@@ -15,8 +15,9 @@ import {
   Text,
 } from '../components';
 import { AuthHeading } from '../features/auth/AuthHeading';
+import { ResendButton } from '../features/auth/ResendButton';
 import { useCountdown } from '../features/auth/useCountdown';
-import { formatDuration, getDeviceTimeZone } from '../i18n/format';
+import { getDeviceTimeZone } from '../i18n/format';
 import type { ScreenProps } from '../navigation/routes';
 
 export function CodeScreen({ navigation, route }: ScreenProps<'Code'>): ReactElement {
@@ -78,14 +79,9 @@ export function CodeScreen({ navigation, route }: ScreenProps<'Code'>): ReactEle
       {isTransientError(verification.error) && (
         <Button label={t('common:retry')} onPress={() => verifyCode(code)} />
       )}
-      <Button
-        label={
-          remainingSec > 0
-            ? t('code.resendIn', { time: formatDuration(remainingSec) })
-            : t('code.resend')
-        }
-        variant={needsNewCode ? 'primary' : 'tonal'}
-        disabled={remainingSec > 0}
+      <ResendButton
+        remainingSec={remainingSec}
+        isPrimary={needsNewCode}
         loading={resend.isPending}
         onPress={resendCode}
       />

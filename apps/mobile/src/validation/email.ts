@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { normalizeLine } from './text';
 
 const MAX_EMAIL_LENGTH = 254;
+const MAX_INPUT_LENGTH = 4 * MAX_EMAIL_LENGTH;
+const NAMED_ADDRESS = /^[^<@]*<([^<>]+)>[.,; ]*$/;
 const LOCAL_PART = /^[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*$/;
 const DOMAIN = /^([a-z0-9\u00a1-\uffff-]+\.)+[a-z0-9\u00a1-\uffff-]{2,}$/;
 
@@ -11,13 +13,11 @@ const DOMAIN = /^([a-z0-9\u00a1-\uffff-]+\.)+[a-z0-9\u00a1-\uffff-]{2,}$/;
  * `mailto:a@b.example`, `Name <a@b.example>` and trailing punctuation.
  */
 export function normalizeEmail(text: string): string | null {
-  const line = normalizeLine(text)
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/[\u2018\u2019]/g, "'");
-  const email = (/^[^<]*<([^<>]+)>[.,; ]*$/.exec(line)?.[1] ?? line)
+  if (text.length > MAX_INPUT_LENGTH) return null;
+  const line = normalizeLine(text).normalize('NFKC').toLowerCase().replace(/[‘’]/g, "'");
+  const email = (NAMED_ADDRESS.exec(line)?.[1] ?? line)
     .replace(/^mailto:/, '')
-    .replace(/^["“ ]+|["”.,; ]+$/g, '');
+    .replace(/^["'“( ]+|["'”).,; ]+$/g, '');
   const [localPart = '', domain = '', ...rest] = email.split('@');
   const isValid =
     email.length <= MAX_EMAIL_LENGTH &&

@@ -17,7 +17,7 @@ export function useCodeRequest(): CodeRequest {
   const navigation = useNavigation();
   const { mutate, isPending, error, reset } = useRequestSignInCode();
   const getText = (): string =>
-    isApiError(error, 'validation_failed') ? i18n.t('validation.email') : getErrorText(error);
+    isApiError(error, 'validation_failed') ? i18n.t('auth:emailRefused') : getErrorText(error);
 
   return {
     requestCode: (email) => {

@@ -1,6 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 
@@ -9,6 +9,7 @@ import type { LovedOne, TrustedContact, TrustedContactInput } from '../../api/ty
 import { FieldError, Hint, Notice, Row, RowGroup, SectionLabel } from '../../components';
 import { translateMessage } from '../../i18n';
 import type { ContactPrefill, ScreenProps } from '../../navigation/routes';
+import { normalizeLine } from '../../validation/text';
 import { IntroduceDialog } from './IntroduceDialog';
 import {
   MAX_TRUSTED_CONTACT_COUNT,
@@ -39,6 +40,7 @@ export function TrustedContactsSection({ lovedOne }: { lovedOne?: LovedOne }): R
   const { field, fieldState } = useController<LovedOneValues, 'trustedContacts'>({
     name: 'trustedContacts',
   });
+  const name = normalizeLine(useWatch<LovedOneValues, 'name'>({ name: 'name' }));
   const [editedValues, setEditedValues] = useState<TrustedContactValues>();
   const [contactToIntroduce, setContactToIntroduce] = useState<TrustedContact>();
 
@@ -127,7 +129,7 @@ export function TrustedContactsSection({ lovedOne }: { lovedOne?: LovedOne }): R
           message={t('trusted.holding', { count: lovedOne.heldCount })}
         />
       )}
-      <Hint message={t('trusted.laterHint')} />
+      <Hint message={t('trusted.laterHint', { name: name || t('trusted.unnamed') })} />
       {editedValues && (
         <TrustedContactSheet
           initialValues={editedValues}

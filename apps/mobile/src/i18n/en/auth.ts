@@ -1,5 +1,6 @@
 export const auth = {
   email: 'Email',
+  emailRefused: 'We can’t send to this address. Check the spelling.',
   welcome: {
     headline: 'Say it today.',
     headlineEmphasis: 'They’ll hear it then.',
@@ -17,7 +18,7 @@ export const auth = {
     checking: 'Checking your code…',
     help: 'It works for 10 minutes. Can’t see it? Look in your spam folder.',
     resend: 'Send a new code',
-    resendIn: 'Send a new code in {{time}}',
+    resendIn: 'You can ask for a new code in {{time}}',
     resent: 'A new code is on its way.',
     changeEmail: 'Use a different email',
   },

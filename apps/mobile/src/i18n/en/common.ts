@@ -14,7 +14,7 @@ export const common = {
   loadFailed: 'That didn’t load',
   loading: 'Loading',
   notNow: 'Not now',
-  offlineBanner: 'No connection. You can still write drafts.',
+  offlineBanner: 'No connection. Drafts still save.',
   openSettings: 'Open Settings',
   remove: 'Remove',
   retry: 'Try again',
@@ -27,7 +27,7 @@ export const common = {
   },
   discard: {
     title: 'Discard your changes?',
-    message: 'What you changed here hasn’t been saved.',
+    message: 'They haven’t been saved yet.',
     confirm: 'Discard',
     cancel: 'Keep editing',
   },

@@ -1,7 +1,7 @@
 export const lovedOnes = {
   title: 'Loved ones',
   empty: {
-    title: 'Who would you like to write to?',
+    title: 'Start with someone who matters to you',
     message: 'Anyone, of any age. They need no app and no account.',
   },
   add: {
@@ -39,7 +39,7 @@ export const lovedOnes = {
     email: 'Email',
     mobile: 'Mobile',
     mobileHint: 'We send text messages in Europe only.',
-    mobileEuropean: 'We’ll send a text to {{number}}.',
+    mobileEuropean: 'Texts go to {{number}}.',
     mobileElsewhere: 'We send text messages in Europe only, so {{number}} won’t get one.',
     noDirectContact: 'No email or phone yet',
     noDirectContactHint: 'People you trust receive the memories and pass them on.',
@@ -87,9 +87,10 @@ export const lovedOnes = {
     suggestSecondTitle: 'Add a second person?',
     suggestSecond: 'If you can’t be reached on the day, they can still pass the memory on.',
     laterHint:
-      'When they have their own email or phone, add it here and every scheduled memory goes straight to them.',
-    holding_one: 'They’re keeping {{count}} delivered memory for later.',
-    holding_other: 'They’re keeping {{count}} delivered memories for later.',
+      'When {{name}} has an email or phone, add it here and every scheduled memory goes straight there.',
+    unnamed: 'your loved one',
+    holding_one: '{{count}} delivered memory is waiting to be passed on.',
+    holding_other: '{{count}} delivered memories are waiting to be passed on.',
   },
   introduce: {
     action: 'Let them know',
@@ -145,7 +146,7 @@ export const lovedOnes = {
     promptTitle: 'Find them in your contacts',
     promptMessage:
       'Yearpost reads your contacts on this phone. Only the person you pick is saved to your account.',
-    deniedTitle: 'That’s fine',
+    deniedTitle: 'Your contacts stay private',
     deniedMessage: 'Yearpost won’t read your contacts. Typing their details takes a moment.',
     blockedTitle: 'Contacts are switched off',
     blockedMessage: 'Allow Yearpost to read your contacts in Settings, or type their details.',
