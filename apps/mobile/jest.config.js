@@ -2,6 +2,7 @@ const UNTRANSPILED_PACKAGES = [
   'react-native[^/]*',
   '@react-native[^/]*',
   '@react-navigation',
+  '@10play',
   '@gorhom',
   'standard-navigation',
   'uuid',

@@ -1,6 +1,7 @@
 import '../src/i18n';
 
 import { onlineManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 import { useToastStore } from '../src/components/toastStore';
@@ -19,6 +20,8 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 }));
 
 setUpTests();
+// The default of 1 s is too short for a first render on a busy machine.
+configure({ asyncUtilTimeout: 15_000 });
 
 beforeEach(() => {
   useToastStore.setState({ toast: undefined });

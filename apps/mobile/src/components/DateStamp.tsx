@@ -1,10 +1,10 @@
-import { fonts } from '@yearpost/theme';
+import { fonts, lightColors } from '@yearpost/theme';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { formatDate } from '../i18n/format';
-import { TONES, useToneColors } from '../theme';
+import { useToneColors } from '../theme';
 import { Text } from './Text';
 
 const PITCH = 10;
@@ -31,11 +31,18 @@ const OUTLINE = [
   'Z',
 ].join(' ');
 
+const SOLID_COLORS = {
+  short: { background: lightColors.primary, foreground: lightColors.onPrimary },
+  long: { background: lightColors.accent, foreground: lightColors.onAccent },
+};
+
 interface DateStampProps {
   localDateTime: string;
   range?: 'short' | 'long';
   /** Width in points. */
   size?: number;
+  /** Saturated colors for a stamp on the envelope, which is light in both themes. */
+  solid?: boolean;
 }
 
 /** A delivery date as a perforated postage stamp: blue for the short range, gold for the long. */
@@ -43,16 +50,17 @@ export function DateStamp({
   localDateTime,
   range = 'short',
   size = WIDTH,
+  solid = false,
 }: DateStampProps): ReactElement {
-  const tone = range === 'long' ? 'accent' : 'primary';
-  const { background } = useToneColors(tone);
+  const toneColors = useToneColors(range === 'long' ? 'accent' : 'primary');
+  const { background, foreground: color } = solid ? SOLID_COLORS[range] : toneColors;
   const scale = size / WIDTH;
   const dimensions = { width: size, height: HEIGHT * scale };
-  const textProps = { allowFontScaling: false, color: TONES[tone].foreground, numberOfLines: 1 };
-  const smallText = [styles.small, { fontSize: 11 * scale, lineHeight: 13 * scale }];
+  const textProps = { allowFontScaling: false, numberOfLines: 1 };
+  const smallText = [styles.small, { color, fontSize: 11 * scale, lineHeight: 13 * scale }];
   const dayText = [
     styles.day,
-    { fontSize: 27 * scale, lineHeight: 27 * scale, paddingTop: 3 * scale },
+    { color, fontSize: 27 * scale, lineHeight: 27 * scale, paddingTop: 3 * scale },
   ];
   return (
     <View

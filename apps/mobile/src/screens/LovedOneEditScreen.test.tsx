@@ -126,7 +126,7 @@ it('clears the missing-address error when a mobile is typed', async () => {
   fireEvent.changeText(screen.getByLabelText('Mobile'), '07400 123456');
 
   await waitFor(() =>
-    expect(screen.queryByText('Add an email address or a mobile number.')).toBeNull(),
+    expect(screen.queryByText('Add an email address or a mobile number.')).not.toBeOnTheScreen(),
   );
 });
 
@@ -149,16 +149,15 @@ it('does not offer an introduction again when a save changes no trusted contact'
 });
 
 it('introduces a saved trusted contact', async () => {
-  const introducedContact = { ...JONAS, introducedAt: '2027-01-10T12:00:00Z' };
-  await renderForm(
-    {},
-    {
-      'POST /loved-ones/mia/trusted-contacts/jonas/introduce': {
-        ...MIA,
-        trustedContacts: [introducedContact],
-      },
-    },
-  );
+  const { api } = await renderForm();
+  const introduced = {
+    ...MIA,
+    trustedContacts: [{ ...JONAS, introducedAt: '2027-01-10T12:00:00Z' }],
+  };
+  api.routes['POST /loved-ones/mia/trusted-contacts/jonas/introduce'] = () => {
+    api.routes['GET /loved-ones'] = { items: [introduced] };
+    return introduced;
+  };
   await pressButton('Let them know: Jonas');
 
   await pressButton('Send the message');
