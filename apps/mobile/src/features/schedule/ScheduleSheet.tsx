@@ -68,7 +68,7 @@ function ScheduleForm(props: ScheduleFormProps): ReactElement {
 
   const quote = quoteQuery.isError ? undefined : quoteQuery.data;
   const isCreditMissing = quote?.creditKind === null && !quote.keepsCredit;
-  const isCreditSwapped = movedMemory !== undefined && quote !== undefined && !quote.keepsCredit;
+  const isCreditSwapped = movedMemory && quote && !quote.keepsCredit && !isCreditMissing;
   const confirmLabel = movedMemory ? t('move') : t('confirm');
 
   function confirmSchedule(chosenSchedule: Schedule): void {

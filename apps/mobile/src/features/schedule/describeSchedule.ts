@@ -1,6 +1,8 @@
 import type { Credits, LovedOne, Quote, ScheduleOption } from '../../api/types';
 import { i18n } from '../../i18n';
 import { formatDate } from '../../i18n/format';
+import { formatTrustedNames } from '../lovedOnes/lovedOneText';
+import { isSmsSupported } from '../lovedOnes/phoneNumber';
 
 const t = i18n.getFixedT(null, 'schedule');
 
@@ -29,17 +31,12 @@ export function describeCredit(quote: Quote, credits: Credits | undefined): stri
 
 /** Returns who receives a memory for `lovedOne`, and how. */
 export function describeRoute(lovedOne: LovedOne): string {
-  const { name, email, noDirectContact, trustedContacts } = lovedOne;
+  const { name, email, mobileE164, noDirectContact } = lovedOne;
   if (noDirectContact) {
-    const [first = '', second] = trustedContacts.map((contact) =>
-      contact.isSender ? t('route.you') : contact.name,
-    );
-    return second
-      ? t('route.trustedPair', { name, first, second })
-      : t('route.trusted', { name, first });
+    return t('route.trusted', { name, contacts: formatTrustedNames(lovedOne) });
   }
   if (!email) {
     return t('route.sms', { name });
   }
-  return t('route.email', { name });
+  return t(mobileE164 && isSmsSupported(mobileE164) ? 'route.both' : 'route.email', { name });
 }

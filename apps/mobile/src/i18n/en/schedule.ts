@@ -47,9 +47,7 @@ export const schedule = {
     email: 'Goes to {{name}} by email.',
     sms: 'Goes to {{name}} by text message.',
     both: 'Goes to {{name}} by email and text message.',
-    trusted: 'Goes to {{first}}, to pass on to {{name}}.',
-    trustedPair: 'Goes to {{first}} and {{second}}, to pass on to {{name}}.',
-    you: 'you',
+    trusted: 'Goes to {{contacts}}, to pass on to {{name}}.',
   },
   sending: {
     to: 'To {{name}}',
