@@ -63,7 +63,9 @@ export function buildScheduledMemory(overrides: Partial<Memory> = {}): Memory {
 }
 
 export function createPickedPhotos({ files }: MemoryServices, count: number): PickedFile[] {
-  return Array.from({ length: count }, () => ({ uri: files.addTemporary(buildJpegWithLocation()) }));
+  return Array.from({ length: count }, () => ({
+    uri: files.addTemporary(buildJpegWithLocation()),
+  }));
 }
 
 export async function importPhotos(

@@ -2,15 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { spacing } from '@yearpost/theme';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View, type TextInput } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View, type TextInput } from 'react-native';
 import { createStore } from 'zustand';
 
 import { useLovedOne } from '../../api/lovedOnes';
 import type { ScheduleOption } from '../../api/types';
-import { Header, Screen, showToast } from '../../components';
+import { Header, Hint, Screen, showToast } from '../../components';
 import { expireToast } from '../../components/toastStore';
 import type { EditorHandle, EditorState } from '../../services/editor';
-import { useDraftField, useDraftStore } from '../drafts/useDraftStore';
+import { useDraftEntry, useDraftField, useDraftStore } from '../drafts/useDraftStore';
 import { DraftScheduleSheet } from '../schedule/DraftScheduleSheet';
 import { BodyField } from './BodyField';
 import { ComposerFooter } from './ComposerFooter';
@@ -37,6 +37,7 @@ export function Composer({ draftId, occasion }: ComposerProps): ReactElement {
   const store = useDraftStore();
   const lovedOneId = useDraftField(draftId, 'lovedOneId');
   const isEdit = useDraftField(draftId, 'serverState') === 'scheduled';
+  const hasMedia = useDraftEntry(draftId, ({ draft }) => draft.media.length > 0);
   const { data: lovedOne } = useLovedOne(lovedOneId);
   const capture = useMediaCapture(draftId);
   const [openSheet, setOpenSheet] = useState<'recipient' | 'schedule'>();
@@ -59,6 +60,8 @@ export function Composer({ draftId, occasion }: ComposerProps): ReactElement {
     },
     [editorState, setCaretBottom],
   );
+
+  const focusEditor = (): void => editorRef.current?.focus();
 
   // `Keyboard.dismiss` does not reach the editor's WebView.
   function blurEditor(): void {
@@ -136,7 +139,7 @@ export function Composer({ draftId, occasion }: ComposerProps): ReactElement {
           ref={titleRef}
           draftId={draftId}
           isRequired={wasSubmitted}
-          onSubmit={() => editorRef.current?.focus()}
+          onSubmit={focusEditor}
         />
         <View onLayout={onEditorLayout}>
           <BodyField
@@ -146,9 +149,20 @@ export function Composer({ draftId, occasion }: ComposerProps): ReactElement {
             onCaretMove={setCaretBottom}
           />
         </View>
-        <View onTouchStart={blurEditor} style={[styles.group, styles.media]}>
-          <MediaSections draftId={draftId} capture={capture} />
-        </View>
+        {hasMedia || capture.importProgress ? (
+          <View onTouchStart={blurEditor} style={[styles.group, styles.media]}>
+            <MediaSections draftId={draftId} capture={capture} />
+          </View>
+        ) : (
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={focusEditor}
+            style={styles.blankPage}
+          >
+            <Hint icon="attach" message={t('media.hint')} />
+          </Pressable>
+        )}
       </ScrollView>
 
       {capture.overlays}
@@ -178,8 +192,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: spacing.xs,
     paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.xl,
+    paddingBottom: spacing.md,
   },
   group: { gap: spacing.md },
-  media: { flexGrow: 1, paddingTop: spacing.md },
+  media: { paddingTop: spacing.md, paddingBottom: spacing.md },
+  blankPage: { flexGrow: 1, justifyContent: 'flex-end', paddingTop: spacing.lg },
 });

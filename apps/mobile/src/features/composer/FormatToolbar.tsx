@@ -71,7 +71,7 @@ export function FormatToolbar({
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', marginTop: -spacing.xs },
+  toolbar: { flexDirection: 'row', gap: 2, marginTop: -spacing.xs },
   button: {
     alignItems: 'center',
     justifyContent: 'center',

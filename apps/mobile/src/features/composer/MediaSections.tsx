@@ -93,10 +93,6 @@ export function MediaSections({ draftId, capture }: MediaSectionsProps): ReactEl
     });
   }
 
-  if (sources.length === 0 && !capture.importProgress) {
-    return <Hint icon="attach" message={t('media.hint')} />;
-  }
-
   return (
     <>
       <GridSection

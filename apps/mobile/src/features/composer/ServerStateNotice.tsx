@@ -18,6 +18,7 @@ export function ServerStateNotice({ draftId }: { draftId: string }): ReactElemen
   const store = useDraftStore();
   const memoryId = useDraftField(draftId, 'memoryId');
   const serverState = useDraftField(draftId, 'serverState');
+  const lovedOneId = useDraftField(draftId, 'lovedOneId');
   // While the Sending screen is on top, it owns the draft.
   const isFocused = useIsFocused();
   const query = useMemory(isFocused && serverState !== 'none' ? memoryId : undefined);
@@ -45,7 +46,14 @@ export function ServerStateNotice({ draftId }: { draftId: string }): ReactElemen
   }
   if (memory?.status === 'scheduled') {
     const date = formatDate(memory.localDateTime, 'long');
-    return <Hint icon="time-outline" message={t('editing', { date })} />;
+    return (
+      <>
+        <Hint icon="time-outline" message={t('editing', { date })} />
+        {lovedOneId !== memory.lovedOneId && (
+          <Hint icon="link-outline" message={t('newRecipient')} />
+        )}
+      </>
+    );
   }
   return null;
 }

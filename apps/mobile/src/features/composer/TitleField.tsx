@@ -65,7 +65,7 @@ export function TitleField({ ref, draftId, isRequired, onSubmit }: TitleFieldPro
 
 const styles = StyleSheet.create({
   stack: { minHeight: MIN_TOUCH_TARGET },
-  layer: { paddingHorizontal: 0, paddingTop: spacing.sm, paddingBottom: 0 },
+  layer: { paddingHorizontal: 0, paddingTop: spacing.sm, paddingBottom: spacing.xs },
   sizer: { opacity: 0, pointerEvents: 'none' },
   input: {
     ...StyleSheet.absoluteFill,

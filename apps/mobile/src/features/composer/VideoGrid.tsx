@@ -25,7 +25,7 @@ export function VideoGrid({ videos, children, onRemove }: VideoGridProps): React
           <VideoTile
             label={t('video.open', { position: index + 1 })}
             thumbnailUri={thumbnailUri}
- videoUri={uri}
+            videoUri={uri}
             durationSec={media.durationSec}
             onPress={() => setPlayedUri(uri ?? null)}
             style={gridStyles.tile}

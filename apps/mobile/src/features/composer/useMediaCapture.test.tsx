@@ -93,7 +93,9 @@ describe('photos', () => {
 
 test('a pick of 11 videos keeps 10 and says so', async () => {
   const { services, getDraft } = await renderComposer();
-  const files = Array.from({ length: 11 }, () => ({ uri: services.files.addTemporary(buildMp4()) }));
+  const files = Array.from({ length: 11 }, () => ({
+    uri: services.files.addTemporary(buildMp4()),
+  }));
   jest.mocked(services.mediaPicker.pick).mockResolvedValue(files);
 
   await pressButton('Add a video');
@@ -170,7 +172,9 @@ describe('permissions', () => {
 
   test('a denial that only the picker reports is explained too', async () => {
     const { services } = await renderComposer();
-    jest.mocked(services.mediaPicker.pick).mockRejectedValue(new DeviceError('permission_denied', ''));
+    jest
+      .mocked(services.mediaPicker.pick)
+      .mockRejectedValue(new DeviceError('permission_denied', ''));
 
     await pressButton('Take a photo');
 

@@ -17,7 +17,10 @@ async function launchStore(userId = 'anna'): Promise<DraftStore> {
 
 async function saveDraft(store: DraftStore, title = 'Boots in bed'): Promise<string> {
   const draftId = store.open(buildDraft());
-  store.update(draftId, { title, media: await importPhotos(services, store.getDirectory(draftId)) });
+  store.update(draftId, {
+    title,
+    media: await importPhotos(services, store.getDirectory(draftId)),
+  });
   await store.flush();
   return draftId;
 }
@@ -78,7 +81,9 @@ describe('saving', () => {
 
   test('a save that failed on a full device succeeds on the next flush', async () => {
     const store = await launchStore();
-    jest.spyOn(services.storage, 'setItem').mockRejectedValueOnce(new DeviceError('storage_full', ''));
+    jest
+      .spyOn(services.storage, 'setItem')
+      .mockRejectedValueOnce(new DeviceError('storage_full', ''));
     const draftId = await saveDraft(store);
     expect(getSaveStatus(store, draftId)).toBe('storage_full');
 

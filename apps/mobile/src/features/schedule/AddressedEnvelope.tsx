@@ -61,7 +61,7 @@ function LandingStamp({ localDateTime, range }: Stamp): ReactElement {
         </Svg>
       </Animated.View>
       <Animated.View style={[styles.stamp, stampStyle]}>
-        <DateStamp localDateTime={localDateTime} range={range} size={STAMP_WIDTH} />
+        <DateStamp localDateTime={localDateTime} range={range} size={STAMP_WIDTH} solid />
       </Animated.View>
     </>
   );

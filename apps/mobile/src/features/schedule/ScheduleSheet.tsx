@@ -15,6 +15,9 @@ import { describeRoute } from './describeSchedule';
 import { OptionGrid, OptionGridSkeleton } from './OptionGrid';
 import { ScheduleSummary } from './ScheduleSummary';
 
+/** A longer name would push the options down. The summary still shows it. */
+const MAX_TITLE_NAME_LENGTH = 24;
+
 interface ScheduleSheetProps {
   visible: boolean;
   lovedOneId: string | undefined;
@@ -138,11 +141,14 @@ export function ScheduleSheet(props: ScheduleSheetProps): ReactElement {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const lovedOne = useLovedOne(props.lovedOneId).data ?? undefined;
+  const name = lovedOne?.name;
 
   return (
     <Sheet
       visible={props.visible && isFocused}
-      title={lovedOne ? t('title', { name: lovedOne.name }) : t('titleWithoutName')}
+      title={
+        name && name.length <= MAX_TITLE_NAME_LENGTH ? t('title', { name }) : t('titleWithoutName')
+      }
       onDismiss={props.onDismiss}
     >
       <ScheduleForm

@@ -82,9 +82,7 @@ export function SendingFailure({ draftId, error, onRetry }: SendingFailureProps)
         },
       };
     }
-    if (
-      isApiError(error, 'memory_locked', 'memory_already_sent', 'memory_cancelled', 'not_found')
-    ) {
+    if (isApiError(error, 'memory_locked', 'memory_already_sent', 'memory_cancelled')) {
       return {
         title: t('sending.closedTitle'),
         message: t('sending.closedMessage', { reason: getErrorText(error) }),

@@ -137,7 +137,10 @@ describe('an edit', () => {
   test('that only reorders photos is saved', async () => {
     api.routes[READ] = buildScheduledMemory({ media: ['a', 'b'].map(buildStoredPhoto) });
 
-    await runSubmit({ serverState: 'scheduled', media: ['b', 'a'].map((id) => ({ id, type: 'photo' })) });
+    await runSubmit({
+      serverState: 'scheduled',
+      media: ['b', 'a'].map((id) => ({ id, type: 'photo' })),
+    });
 
     expect(listBodies(UPDATE)).toMatchObject([{ content: { mediaIds: ['b', 'a'] } }]);
   });

@@ -1,5 +1,5 @@
 import { createChunkSender } from '../../api/chunkSender';
-import { ApiError } from '../../api/errors';
+import { ApiError, isApiError } from '../../api/errors';
 import { getMemory } from '../../api/memories';
 import { confirmMemory, createMemory, stageMedia, updateMemory } from '../../api/memoryMutations';
 import type { Memory, Upload } from '../../api/types';
@@ -103,7 +103,10 @@ async function replaceContent(
 /** Brings a confirmed memory in line with `draft`. Each step is skipped when it is already done. */
 async function applyToConfirmedMemory(context: SubmitContext, draft: Draft): Promise<Memory> {
   const { memoryId, schedule } = draft;
-  let memory = await getMemory(memoryId, context.signal);
+  let memory = await getMemory(memoryId, context.signal).catch((error: unknown) => {
+    // A memory that was cancelled without keeping its content no longer exists.
+    throw isApiError(error, 'not_found') ? new ApiError('memory_cancelled') : error;
+  });
   if (memory.status === 'cancelled' && draft.serverState !== 'kept') {
     throw new ApiError('memory_cancelled');
   }

@@ -7,7 +7,6 @@ export const composer = {
     choose: 'Choose who it’s for',
     to: 'To',
     changeLabel: 'To {{name}}. Change recipient',
-    chosen: 'Recipient chosen',
     sheetTitle: 'Who is it for?',
     empty: 'Add the person you’re writing to. Your draft stays as it is.',
     add: 'Add a loved one',
@@ -30,7 +29,7 @@ export const composer = {
       label: 'Today, as it is',
       text: 'Here is what an ordinary day looks like right now: ',
     },
-    admire: { label: 'What I love about you', text: 'Something I love about you is ' },
+    admire: { label: 'What I love', text: 'Something I love about you is ' },
     hope: { label: 'A hope for you', text: 'By the time you read this, I hope ' },
     story: { label: 'A story to keep', text: 'I never want us to forget the time ' },
   },
@@ -46,7 +45,7 @@ export const composer = {
     done: 'Finish writing',
   },
   media: {
-    hint: 'Add photos, your voice or a video with the buttons below.',
+    hint: 'Add photos, your voice or a video.',
     locationRemoved: 'Location removed on this phone',
     importing: 'Removing location: {{position}} of {{total}}',
     stillImporting: 'One moment, your files are still being added.',
@@ -105,7 +104,7 @@ export const composer = {
   },
   failure: {
     unsupported:
-      'We only keep files that we can remove the location from, and that didn’t work here. Try a different one.',
+      'We couldn’t read it well enough to remove its location, so we left it out. Try a different one.',
     fragmented:
       'It’s in a streaming format that we can’t remove the location from. Save a copy in your gallery app and add that.',
     too_large: 'A video can be up to 500 MB. Trim it in your gallery app and add it again.',

@@ -9,6 +9,7 @@ export const drafts = {
     failed: 'They’re still here while Yearpost is open. Please try again.',
   },
   editing: 'Arrives on {{date}}. They get the earlier version until you save.',
+  newRecipient: 'With a new recipient, a link that you’ve already shared stops working.',
   closed: {
     title: 'This memory can’t be changed any more',
     sent: 'It has been sent, or is about to be. You can keep these words as a new draft.',

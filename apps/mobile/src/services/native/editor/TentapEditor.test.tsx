@@ -11,6 +11,10 @@ const mockWebView = {
   handle: { postMessage: jest.fn(), injectJavaScript: jest.fn(), requestFocus: jest.fn() },
 };
 
+// One tentap module needs a DOM unless it finds Expo. Metro's inline requires never evaluate that
+// module on a phone, but Jest evaluates every import.
+jest.mock('expo-constants', () => ({}), { virtual: true });
+
 // tentap itself runs. Only the native view under it is replaced.
 jest.mock('react-native-webview', () => ({
   WebView: function WebView(props: WebViewProps & { ref: React.Ref<unknown> }) {
@@ -51,7 +55,9 @@ function receiveMessage(type: string, payload?: unknown): void {
 /** Runs the script that configures the page, and returns the globals that it sets. */
 function runSetupScript() {
   const pageGlobals = { bridgeExtensionConfigMap: '', initialContent: {} };
-  new Function('window', mockWebView.props.injectedJavaScriptBeforeContentLoaded ?? '')(pageGlobals);
+  new Function('window', mockWebView.props.injectedJavaScriptBeforeContentLoaded ?? '')(
+    pageGlobals,
+  );
   return { ...pageGlobals, extensions: JSON.parse(pageGlobals.bridgeExtensionConfigMap) };
 }
 
