@@ -81,6 +81,17 @@ test('formatting from the toolbar reaches the scheduled memory', async ({ page, 
   });
 });
 
+test('a text of 100,000 characters is scheduled whole', async ({ page, account }) => {
+  const text = 'Żółć 😀 <b>'.repeat(10_000);
+  await getBodyField(page).fill(text);
+  await confirmSchedule(page);
+  await waitUntilScheduled(page);
+
+  const [memory] = await listScheduledMemories(account);
+
+  expect(memory?.body).toMatchObject({ content: [{ content: [{ text }] }] });
+});
+
 test('a dragged photo moves to where it is dropped', async ({ page }) => {
   await addPhotos(page, 3);
   const getSource = (name: string) => getButton(page, name).locator('img').getAttribute('src');

@@ -9,6 +9,7 @@ import {
   waitUntilScheduled,
   writeMemory,
 } from '../support/composer';
+import { startAdding } from '../support/lovedOnes';
 import { expect, test } from '../support/test';
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
@@ -35,7 +36,7 @@ test('a new sender writes a memory, and the recipient opens it a year later', as
 
   await test.step('add a loved one', async () => {
     await page.getByRole('tab', { name: 'Loved ones' }).click();
-    await getButton(page, /^Add by hand/).click();
+    await startAdding(page, 'Add by hand');
     await page.getByRole('textbox', { name: 'Name' }).fill('Oma Lise');
     await page.getByRole('textbox', { name: 'Email' }).fill('lise@example.com');
     await getButton(page, 'Save').click();

@@ -61,7 +61,7 @@ test('after a purchase the sender is back at the same draft and date', async ({
   await getButton(page, 'Continue to the Store').click();
   await page.getByRole('radio', { name: /^Single memory/ }).click();
   await getButton(page, 'Buy a single memory').click();
-  await getButton(page, /^Pay/).click();
+  await getButton(page, 'Pay').click();
 
   await expect(page.getByRole('radio', { name: /^In 5 years/ })).toBeChecked();
   await getButton(page, 'Confirm').click();

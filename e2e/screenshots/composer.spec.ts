@@ -19,6 +19,7 @@ import {
   writeMemory,
 } from '../support/composer';
 import { setDevice } from '../support/device';
+import { stallServer } from '../support/home';
 import { expect, signIn, test } from '../support/test';
 
 const LETTER = {
@@ -155,6 +156,28 @@ test('the longest name and title, and 20 photos', async ({ page, account }) => {
   await capture(page, 'sending-done-long-name');
 });
 
+test('a slow server and a credit that runs out', async ({ page, account, server }) => {
+  const { id: lovedOneId } = await account.saveLovedOne();
+  await account.buy('single');
+  await signIn(page, account);
+  await writeMemory(page);
+  await stallServer(page, server, '/schedule/options');
+  await getButton(page, 'Schedule').click();
+  await captureWhenVisible(page, 'When should Oma Lise', 'schedule-loading');
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+
+  await chooseDate(page, 'In 5 years');
+  await expect(page.getByText('Uses your last long-range credit')).toBeVisible();
+  await page.route(/\/schedule\/quote/, () => undefined);
+  await account.scheduleMemory({ lovedOneId, localDateTime: '2035-01-10T09:00' });
+  await getButton(page, 'Confirm').click();
+  await expect(page.getByRole('radio', { name: /^Single memory/ })).toBeVisible();
+  await getButton(page, 'Close').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await captureWhenVisible(page, 'One credit to go', 'sending-no-credit');
+});
+
 test('a date that is refused', async ({ page, account, server, context }) => {
   await account.saveLovedOne();
   await signIn(page, account);
@@ -178,7 +201,7 @@ test('a date that is refused', async ({ page, account, server, context }) => {
   await captureWhenVisible(page, 'Pick a new time', 'sending-too-soon');
 });
 
-test('an edit of a scheduled memory', async ({ page, account }) => {
+test('an edit of a scheduled memory', async ({ page, account, server }) => {
   const { id: lovedOneId } = await account.saveLovedOne();
   await account.scheduleMemory({
     lovedOneId,
@@ -198,4 +221,10 @@ test('an edit of a scheduled memory', async ({ page, account }) => {
   await getButton(page, 'Move later').click();
   await getButton(page, 'Close').click();
   await captureWhenVisible(page, 'Save your changes?', 'composer-leave-edit');
+
+  await server.setClock('2027-06-21T06:57:00Z');
+  await getButton(page, /^Save changes/).click();
+  await captureWhenVisible(page, 'You can keep your words and new files', 'sending-locked');
+  await getButton(page, 'Back to the draft').click();
+  await captureWhenVisible(page, 'can’t be changed any more', 'composer-locked');
 });

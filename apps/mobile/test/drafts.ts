@@ -4,6 +4,7 @@ import { createDraft, type Draft } from '../src/features/drafts/draft';
 import { importPicked, type LocalMedia } from '../src/media';
 import type { PickedFile } from '../src/services';
 import { buildJpegWithLocation } from './media/jpeg';
+import { buildMemory } from './memoryFixtures';
 import type { MemoryServices } from './services';
 
 export const RECIPIENT: LovedOne = {
@@ -33,33 +34,15 @@ export function buildDraft(overrides: Partial<Draft> = {}): Draft {
 
 /** The memory that `buildDraft()` becomes. */
 export function buildScheduledMemory(overrides: Partial<Memory> = {}): Memory {
-  return {
+  return buildMemory({
     ...SCHEDULE,
     id: 'memory',
     title: 'Boots in bed',
     body: { ...createBody('Dear Mia') },
-    status: 'scheduled',
     lovedOneId: RECIPIENT.id,
     lovedOneName: RECIPIENT.name,
-    deliverAt: '2028-01-10T08:00:00Z',
-    daysUntilDelivery: 365,
-    creditKind: 'short',
-    photoCount: 0,
-    videoCount: 0,
-    voiceDurationSec: 0,
-    replyCount: 0,
-    media: [],
-    deliveries: [],
-    replies: [],
-    writtenAt: '2027-01-10T12:00:00Z',
-    editableForSec: 31_000_000,
-    isRefundable: true,
-    canResend: false,
-    canForward: false,
-    previewUrl: 'http://api.test/preview',
-    archiveUrl: 'http://api.test/archive',
     ...overrides,
-  };
+  });
 }
 
 export function createPickedPhotos({ files }: MemoryServices, count: number): PickedFile[] {

@@ -1,4 +1,4 @@
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 
@@ -94,6 +94,17 @@ test('an upload that lost its connection resumes when the connection returns', a
   await screen.findByText("You're offline — try again.");
 
   act(() => onlineManager.setOnline(true));
+
+  await waitFor(() => expect(submits).toHaveLength(2));
+});
+
+test('an upload that failed in the background resumes on return to the app', async () => {
+  const { submit } = await startSending();
+  act(() => focusManager.setFocused(false));
+  await act(async () => submit.reject(new ApiError('offline')));
+  await screen.findByText("You're offline — try again.");
+
+  act(() => focusManager.setFocused(true));
 
   await waitFor(() => expect(submits).toHaveLength(2));
 });

@@ -62,7 +62,7 @@ function GridSection(props: GridSectionProps): ReactElement | null {
 
 interface MediaSectionsProps {
   draftId: string;
-  capture: Pick<MediaCapture, 'importProgress' | 'addPhotos' | 'addVideo'>;
+  capture: Pick<MediaCapture, 'importProgress' | 'isRecording' | 'addPhotos' | 'addVideo'>;
 }
 
 /** The draft's photos, recordings and videos. It subscribes to no text field. */
@@ -121,7 +121,8 @@ export function MediaSections({ draftId, capture }: MediaSectionsProps): ReactEl
           />
           {recordings.map(({ media, uri }, index) => (
             <VoicePlayer
-              key={media.id}
+              // A new key stops the playback, which the microphone would otherwise record.
+              key={`${media.id}:${capture.isRecording}`}
               uri={uri}
               durationSec={media.durationSec ?? 0}
               waveform={media.waveform}

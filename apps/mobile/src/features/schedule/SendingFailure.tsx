@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -39,10 +39,19 @@ export function SendingFailure({ draftId, error, onRetry }: SendingFailureProps)
     }
   }, [error, navigation]);
 
-  useEffect(
-    () => onlineManager.subscribe((isOnline) => isOnline && isTransientError(error) && onRetry()),
-    [error, onRetry],
-  );
+  // An upload also fails when the phone locks, so a return to the app resumes it like a reconnect.
+  useEffect(() => {
+    const resumeUpload = (isAvailable: boolean): void => {
+      if (isAvailable && isTransientError(error)) {
+        onRetry();
+      }
+    };
+    const unsubscribers = [
+      onlineManager.subscribe(resumeUpload),
+      focusManager.subscribe(resumeUpload),
+    ];
+    return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+  }, [error, onRetry]);
 
   function removeMissingMedia(mediaIds: string[]): void {
     store.update(draftId, ({ media }) => ({

@@ -3,6 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 
 import { cacheChangedMemory } from '../../api/memoryMutations';
+import { invalidateQueries, queryKeys } from '../../api/queryKeys';
 import type { Memory } from '../../api/types';
 import type { UploadProgress } from '../../media';
 import { useServices } from '../../services';
@@ -63,7 +64,13 @@ export function useSubmission(draftId: string): Submission {
 
     runSubmission().then(
       (memory) => setState({ phase: 'done', memory }),
-      (error: unknown) => !controller.signal.aborted && setState({ phase: 'failed', error }),
+      (error: unknown) => {
+        // The memory may have changed or locked, so the Composer must not trust a cached one.
+        invalidateQueries(queryClient, queryKeys.memories);
+        if (!controller.signal.aborted) {
+          setState({ phase: 'failed', error });
+        }
+      },
     );
     return () => controller.abort();
   }, [attempt, draftId, progress, queryClient, services, store]);
