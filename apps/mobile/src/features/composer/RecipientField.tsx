@@ -23,6 +23,7 @@ export function RecipientField({ lovedOne, error, onPress }: RecipientFieldProps
   return (
     <View style={styles.field}>
       <Touchable
+        role="button"
         label={
           lovedOne ? t('recipient.changeLabel', { name: lovedOne.name }) : t('recipient.choose')
         }

@@ -17,6 +17,7 @@ export function AddTile({ label, onPress }: TileButtonProps): ReactElement {
   return (
     <View style={gridStyles.cell}>
       <Touchable
+        role="button"
         label={label}
         onPress={onPress}
         style={[gridStyles.tile, styles.add, { borderColor: colors.outline }]}
@@ -42,7 +43,7 @@ export function ImportingTile(): ReactElement {
 /** Sits in a cell's corner. Its touch target extends outwards, to leave the tile's center free. */
 export function RemoveTileButton({ label, onPress }: TileButtonProps): ReactElement {
   return (
-    <Touchable label={label} onPress={onPress} style={styles.remove}>
+    <Touchable role="button" label={label} onPress={onPress} style={styles.remove}>
       <View style={styles.removeCircle}>
         <Icon name="close" size={15} style={styles.removeIcon} />
       </View>

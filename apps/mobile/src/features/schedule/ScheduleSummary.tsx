@@ -44,6 +44,7 @@ export function ScheduleSummary({
             </Text>
             {onChangeTime && (
               <Touchable
+                role="button"
                 label={t('summary.changeLabel')}
                 onPress={onChangeTime}
                 style={styles.link}
