@@ -124,6 +124,23 @@ test('a draft written offline survives a restart with its photo', async ({ page,
   await expect(getButton(page, 'Photo 1 of 1').locator('img')).toBeAttached();
 });
 
+test('a draft survives an expired sign-in', async ({ page, account }) => {
+  await expect(page.getByText('Draft saved')).toBeVisible();
+  await page.route(/\/(schedule\/options|auth\/refresh)$/, (route) =>
+    route.fulfill({
+      status: 401,
+      json: { title: 'Expired', status: 401, code: 'unauthenticated' },
+    }),
+  );
+  await getButton(page, 'Schedule').click();
+  await expect(getButton(page, 'Use a password')).toBeVisible();
+
+  await signIn(page, account);
+  await openDraft(page);
+
+  await expect(getBodyField(page)).toHaveText('I am thinking of you.');
+});
+
 test('a loved one added from the Composer becomes the recipient', async ({ page }) => {
   await getButton(page, /Change recipient/).click();
   await getButton(page, 'Add a loved one').click();
