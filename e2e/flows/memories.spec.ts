@@ -217,3 +217,19 @@ test('a link shared ahead of time reveals nothing yet', async ({ page, context, 
   await expect(page.locator('body')).toContainText(/not yet/i);
   await expect(page.locator('body')).not.toContainText(MEMORY_TITLE);
 });
+
+test('the photo viewer opens at the pressed photo and steps to the next', async ({
+  page,
+  account,
+}) => {
+  const files = (await Promise.all([1, 2, 3].map(readDemoPhoto))).flat();
+  await scheduleSampleMemory(account, {}, { files });
+  await signIn(page, account);
+  await openMemory(page);
+  await pressButton(page, 'Open photo 2 of 3');
+  await expect(page.getByLabel('Photo 2 of 3', { exact: true })).toBeInViewport({ ratio: 0.9 });
+
+  await pressButton(page, 'Next photo');
+
+  await expect(page.getByLabel('Photo 3 of 3', { exact: true })).toBeInViewport({ ratio: 0.9 });
+});

@@ -31,6 +31,7 @@ function PhotoPager(props: PhotoViewerProps & { initialIndex: number }): ReactEl
   function showPhoto(index: number): void {
     listRef.current?.scrollToIndex({ index, animated: false });
     setCurrentIndex(index);
+    setZoomedIndex(null);
   }
 
   return (

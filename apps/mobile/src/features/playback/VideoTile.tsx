@@ -24,7 +24,7 @@ export function VideoTile(props: VideoTileProps): ReactElement {
   const { t } = useTranslation('playback');
   const { VideoPlayer } = useServices();
   return (
-    <Touchable label={label} onPress={onPress} style={[styles.tile, style]}>
+    <Touchable role="button" label={label} onPress={onPress} style={[styles.tile, style]}>
       <Sky variant="plain" style={StyleSheet.absoluteFill} />
       {thumbnailUri !== undefined && (
         <Image

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Modal, StatusBar, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import { Button, IconButton, Text } from '../../components';
 
@@ -17,7 +17,6 @@ interface ViewerFrameProps {
 /** The full-screen dark surface of the photo and video viewers. */
 export function ViewerFrame({ caption, onClose, children }: ViewerFrameProps): ReactElement {
   const { t } = useTranslation('playback');
-  const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   return (
     <Modal
@@ -27,19 +26,22 @@ export function ViewerFrame({ caption, onClose, children }: ViewerFrameProps): R
       onRequestClose={onClose}
     >
       <StatusBar barStyle="light-content" />
-      <GestureHandlerRootView
-        style={[styles.frame, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
-      >
-        <View style={styles.bar}>
-          <IconButton icon="close" variant="overlay" label={t('close')} onPress={onClose} />
-          {caption !== undefined && (
-            <Text variant="label" accessibilityLiveRegion="polite" style={styles.caption}>
-              {caption}
-            </Text>
-          )}
-        </View>
-        {children}
-      </GestureHandlerRootView>
+      {/* A modal is a separate native root, with its own insets and gestures. */}
+      <SafeAreaProvider style={styles.frame}>
+        <GestureHandlerRootView>
+          <SafeAreaView style={styles.frame}>
+            <View style={styles.bar}>
+              <IconButton icon="close" variant="overlay" label={t('close')} onPress={onClose} />
+              {caption !== undefined && (
+                <Text variant="label" accessibilityLiveRegion="polite" style={styles.caption}>
+                  {caption}
+                </Text>
+              )}
+            </View>
+            {children}
+          </SafeAreaView>
+        </GestureHandlerRootView>
+      </SafeAreaProvider>
     </Modal>
   );
 }

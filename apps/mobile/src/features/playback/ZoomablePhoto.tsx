@@ -1,5 +1,5 @@
 import { durations, mediaColors } from '@yearpost/theme';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -33,6 +33,12 @@ export function ZoomablePhoto(props: ZoomablePhotoProps): ReactElement {
   const scale = useSharedValue(1);
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
+
+  useEffect(() => {
+    if (!isZoomed) {
+      scale.set(withTiming(1, { duration: durations.normal }));
+    }
+  }, [isZoomed, scale]);
 
   const pinch = Gesture.Pinch()
     .onChange(({ scaleChange }) => scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE)))

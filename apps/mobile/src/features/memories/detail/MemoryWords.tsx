@@ -36,6 +36,7 @@ export function MemoryWords({ body }: { body: BodyNode }): ReactElement | null {
         </Text>
       )}
       <Touchable
+        role="button"
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
         style={styles.toggle}

@@ -20,6 +20,7 @@ export function PhotoCollage({ photos }: { photos: MediaItem[] }): ReactElement 
 
   const [firstTile, ...otherTiles] = photos.slice(0, MAX_TILE_COUNT).map((photo, index) => (
     <Touchable
+      role="button"
       key={photo.id}
       label={t('detail.openPhoto', { position: index + 1, total: photos.length })}
       onPress={() => setOpenIndex(index)}

@@ -21,6 +21,7 @@ export function CreditsBanner(): ReactElement {
   const textProps = { variant: 'caption', color: 'onAccentContainer' } as const;
   return (
     <Touchable
+      role="button"
       label={credits && t('credits.label', { short: credits.short, long: credits.long })}
       onPress={() => navigation.navigate('Tabs', { screen: 'Store' })}
       style={[styles.banner, { backgroundColor: colors.accentContainer }]}

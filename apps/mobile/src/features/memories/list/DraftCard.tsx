@@ -40,6 +40,7 @@ export function DraftCard({ row }: { row: DraftRow }): ReactElement {
   return (
     <Card style={styles.card}>
       <Touchable
+        role="button"
         label={`${title}, ${details}`}
         onPress={() =>
           navigation.navigate(
@@ -63,6 +64,7 @@ export function DraftCard({ row }: { row: DraftRow }): ReactElement {
         </View>
       </Touchable>
       <Touchable
+        role="button"
         label={t('draft.delete', { title })}
         onPress={() => setIsConfirming(true)}
         style={styles.delete}

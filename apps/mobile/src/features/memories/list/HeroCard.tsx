@@ -27,6 +27,7 @@ export function HeroCard(props: { memory: MemorySummary; today: string }): React
 
   return (
     <Touchable
+      role="button"
       label={[memory.title, recipient, date, overline].join(', ')}
       onPress={() => navigation.navigate('MemoryDetail', { memoryId: memory.id })}
     >
