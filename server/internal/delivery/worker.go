@@ -1,14 +1,13 @@
 package delivery
 
 import (
+	"cmp"
 	"context"
-	"fmt"
-	"slices"
-	"sync"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/riverqueue/river"
+	"golang.org/x/sync/errgroup"
 	"golang.org/x/sync/semaphore"
 
 	"yearpost.app/server/internal/db"
@@ -16,16 +15,12 @@ import (
 )
 
 const (
-	// jobsPerQueue keeps SendConcurrency sends busy while other jobs load their rows or record.
+	// jobsPerQueue keeps SendConcurrency sends busy while other jobs load their rows.
 	jobsPerQueue = 4
 	// sendWindow is how long a job begins new sends. It leaves the rest of the job timeout to the last.
 	sendWindow = 15 * time.Second
-	// recordInterval is how long outcomes are collected for one transaction. The messages of this
-	// interval are among those that a killed process sends twice.
-	recordInterval = 20 * time.Millisecond
-	// recordTimeout is how long a job retries to record outcomes, which saves sending them again.
-	recordTimeout       = 20 * time.Second
-	recordRetryInterval = 250 * time.Millisecond
+	// inFlightPerConnection lets a connection send one message while its previous one is recorded.
+	inFlightPerConnection = 2
 )
 
 // sendArgs maps the id of each delivery in a job to the number of the attempt that the job makes.
@@ -40,18 +35,44 @@ func getQueue(channel db.DeliveryChannel) string { return "delivery_" + string(c
 
 // AddWorkers adds this package's queues and its worker to config.
 func AddWorkers(config *river.Config, deps *platform.Dependencies) {
-	worker := &sendWorker{service: New(deps), slotsByQueue: map[string]*semaphore.Weighted{}}
+	service := New(deps)
+	worker := &sendWorker{service: service, committer: &groupCommitter{service: service}, limitsByQueue: map[string]sendLimits{}}
+	connectionCount := int64(max(deps.SendConcurrency, 1))
 	for _, channel := range []db.DeliveryChannel{db.DeliveryChannelEmail, db.DeliveryChannelSMS} {
 		config.Queues[getQueue(channel)] = river.QueueConfig{MaxWorkers: jobsPerQueue}
-		worker.slotsByQueue[getQueue(channel)] = semaphore.NewWeighted(int64(max(deps.SendConcurrency, 1)))
+		worker.limitsByQueue[getQueue(channel)] = sendLimits{
+			connections: semaphore.NewWeighted(connectionCount),
+			inFlight:    semaphore.NewWeighted(inFlightPerConnection * connectionCount),
+		}
 	}
 	river.AddWorker(config.Workers, worker)
 }
 
+// sendLimits are shared by the jobs of one queue.
+type sendLimits struct {
+	// connections is held during a send.
+	connections *semaphore.Weighted
+	// inFlight is held until the outcome is committed, so it bounds what a killed process sends twice.
+	inFlight *semaphore.Weighted
+}
+
+// acquire takes one unit of both limits, or of neither if ctx ends first.
+func (l sendLimits) acquire(ctx context.Context) error {
+	if err := l.inFlight.Acquire(ctx, 1); err != nil {
+		return err
+	}
+	err := l.connections.Acquire(ctx, 1)
+	if err != nil {
+		l.inFlight.Release(1)
+	}
+	return err
+}
+
 type sendWorker struct {
 	river.WorkerDefaults[sendArgs]
-	service      *Service
-	slotsByQueue map[string]*semaphore.Weighted
+	service       *Service
+	committer     *groupCommitter
+	limitsByQueue map[string]sendLimits
 }
 
 // Work makes one attempt for each delivery that the job still holds. A failed send is an outcome,
@@ -61,79 +82,27 @@ func (w *sendWorker) Work(ctx context.Context, job *river.Job[sendArgs]) error {
 	if err != nil {
 		return err
 	}
-	finished := make(chan []outcome, len(messages))
-	go w.sendAll(ctx, messages, w.slotsByQueue[job.Queue], finished)
-
-	finishedCount := 0
-	var recordErr error
-	for group := receiveGroup(finished); len(group) > 0; group = receiveGroup(finished) {
-		finishedCount += len(group)
-		if err := w.recordWithRetry(context.WithoutCancel(ctx), group); err != nil {
-			recordErr = err
-		}
-	}
-	if recordErr == nil && finishedCount < len(messages) {
-		return river.JobSnooze(0)
-	}
-	return recordErr
-}
-
-// sendAll writes the outcomes of each message that it sends to finished, and then closes it.
-func (w *sendWorker) sendAll(ctx context.Context, messages []outgoing, slots *semaphore.Weighted, finished chan<- []outcome) {
+	limits := w.limitsByQueue[job.Queue]
 	windowCtx, cancel := context.WithTimeout(ctx, sendWindow)
 	defer cancel()
-	var sends sync.WaitGroup
+	var attempts errgroup.Group
 	for _, message := range messages {
-		if slots.Acquire(windowCtx, 1) != nil {
-			break
+		if limits.acquire(windowCtx) != nil {
+			return cmp.Or(attempts.Wait(), river.JobSnooze(0))
 		}
-		sends.Go(func() {
-			defer slots.Release(1)
-			outcomes := w.service.attemptMessage(ctx, message)
-			// A send that our own shutdown or timeout interrupted does not use an attempt.
-			if ctx.Err() == nil || outcomes[0].result != resultFailed {
-				finished <- outcomes
-			}
-		})
+		attempts.Go(func() error { return w.attemptAndRecord(ctx, message, limits) })
 	}
-	sends.Wait()
-	close(finished)
+	return attempts.Wait()
 }
 
-// receiveGroup waits for one value, and returns it with those that follow within recordInterval.
-func receiveGroup(finished <-chan []outcome) [][]outcome {
-	var group [][]outcome
-	var elapsed <-chan time.Time
-	for {
-		select {
-		case outcomes, isOpen := <-finished:
-			if !isOpen {
-				return group
-			}
-			if group = append(group, outcomes); len(group) == 1 {
-				elapsed = time.After(recordInterval)
-			}
-		case <-elapsed:
-			return group
-		}
+// attemptAndRecord releases the units of limits that the caller acquired.
+func (w *sendWorker) attemptAndRecord(ctx context.Context, message outgoing, limits sendLimits) error {
+	defer limits.inFlight.Release(1)
+	outcomes := w.service.attemptMessage(ctx, message)
+	limits.connections.Release(1)
+	// A send that our own shutdown or timeout interrupted does not use an attempt.
+	if ctx.Err() != nil && outcomes[0].result == resultFailed {
+		return river.JobSnooze(0)
 	}
-}
-
-// recordWithRetry records group in one transaction. If that fails it records each message alone,
-// so that one bad row makes no other message be sent twice.
-func (w *sendWorker) recordWithRetry(ctx context.Context, group [][]outcome) error {
-	ctx, cancel := context.WithTimeout(ctx, recordTimeout)
-	defer cancel()
-	err := w.service.recordOutcomes(ctx, slices.Concat(group...))
-	if err == nil {
-		return nil
-	}
-	for ctx.Err() == nil {
-		group = slices.DeleteFunc(group, func(outcomes []outcome) bool { return w.service.recordOutcomes(ctx, outcomes) == nil })
-		if len(group) == 0 {
-			return nil
-		}
-		time.Sleep(recordRetryInterval)
-	}
-	return fmt.Errorf("record the outcomes of %d messages: %w", len(group), err)
+	return w.committer.record(ctx, outcomes)
 }

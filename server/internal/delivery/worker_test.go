@@ -174,3 +174,28 @@ func TestLogsHoldNoAddressAndNoLink(t *testing.T) {
 	require.Contains(t, f.GetLogs(), "delivery attempt failed")
 	require.NotRegexp(t, `lise@|/m/[a-z2-7]{32}`, f.GetLogs())
 }
+
+func TestSendingPausesWhileOutcomesCannotBeRecorded(t *testing.T) {
+	const memoryCount = 100
+	isLocked := make(chan struct{})
+	f := newFixture(t, interceptMail(func(mail.Message) error {
+		<-isLocked
+		return nil
+	}))
+	maxUnrecordedCount := 2 * f.Deps.SendConcurrency
+	testkit.SeedMemories(t, f.Deps.Pool, memoryCount, testkit.StartTime)
+	require.NoError(t, f.App.RunPass(t.Context()))
+
+	var actual int
+	require.NoError(t, f.Deps.RunTransaction(t.Context(), func(tx platform.Transaction) error {
+		_, err := tx.Tx.Exec(t.Context(), "SELECT FROM deliveries FOR UPDATE")
+		close(isLocked)
+		testkit.WaitUntil(t, "the first messages are sent", func() bool { return len(f.Outbox.Messages()) >= maxUnrecordedCount })
+		// The pause can only reveal a send beyond the limit; a slow machine cannot fail the test.
+		time.Sleep(200 * time.Millisecond)
+		actual = len(f.Outbox.Messages())
+		return err
+	}))
+
+	require.Equal(t, maxUnrecordedCount, actual)
+}

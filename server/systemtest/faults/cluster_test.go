@@ -10,8 +10,10 @@ import (
 	"strconv"
 	"strings"
 	"sync"
+	"sync/atomic"
 	"testing"
 
+	"github.com/emersion/go-smtp"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/stretchr/testify/require"
@@ -35,6 +37,8 @@ type cluster struct {
 	pool        *pgxpool.Pool
 	relay       *smtprelay.Relay
 	gate        *gate
+	// isRelayStopping makes the relay refuse new messages on the connections that are still open.
+	isRelayStopping atomic.Bool
 	// releasedCount is the number of permits that the gate has been given.
 	releasedCount int
 	// processes are keyed by the local part of their return path, which tells who sent a message.
@@ -49,7 +53,15 @@ func newCluster(t *testing.T) *cluster {
 	output, err := exec.Command("go", "build", "-o", c.binaryPath, "yearpost.app/server/cmd/yearpost").CombinedOutput()
 	require.NoError(t, err, "%s", output)
 	c.pool = testkit.OpenPool(t, c.databaseURL)
-	c.relay = smtprelay.New(t, smtprelay.Options{OnMessage: func(smtprelay.Message) { c.gate.pass() }})
+	c.relay = smtprelay.New(t, smtprelay.Options{
+		CheckRecipient: func(string) error {
+			if c.isRelayStopping.Load() {
+				return &smtp.SMTPError{Code: 421, EnhancedCode: smtp.EnhancedCode{4, 3, 2}, Message: "shutting down"}
+			}
+			return nil
+		},
+		OnMessage: func(smtprelay.Message) { c.gate.pass() },
+	})
 	t.Cleanup(c.gate.open)
 	return c
 }
@@ -102,6 +114,12 @@ func (c *cluster) startProcess() {
 func (c *cluster) killProcess(name string) {
 	_ = c.processes[name].Process.Kill()
 	_ = c.processes[name].Wait()
+}
+
+// setRelayDown stops or starts the relay in order: it answers every message that it has stored.
+func (c *cluster) setRelayDown(isDown bool) {
+	c.isRelayStopping.Store(isDown)
+	c.relay.SetDown(isDown)
 }
 
 // cutDatabaseConnections ends the processes' connections to this test's database, and returns their count.
