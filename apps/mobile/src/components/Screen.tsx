@@ -91,7 +91,7 @@ export function Screen({
             {children}
           </View>
         )}
-        {overlay}
+        {overlay ? <View style={[styles.overlay, { bottom: contentInset }]}>{overlay}</View> : null}
       </View>
       {footer ? (
         <View
@@ -113,6 +113,7 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  overlay: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
   scrollContent: { flexGrow: 1 },
   padded: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   footer: {

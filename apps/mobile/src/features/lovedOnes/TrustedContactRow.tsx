@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { TrustedContact, TrustedContactInput } from '../../api/types';
 import { Avatar, Button, Hint, Pill, Row, useIsNarrow } from '../../components';
-import { formatDate, toLocalDateTime } from '../../i18n/format';
+import { formatInstantDate } from '../../i18n/formatInstantDate';
 import { formatChannels, listAddresses } from './lovedOneText';
 
 interface TrustedContactRowProps {
@@ -41,7 +41,7 @@ export function TrustedContactRow({
               icon="checkmark-circle-outline"
               color="success"
               message={t('introduce.sentOn', {
-                date: formatDate(toLocalDateTime(new Date(savedContact.introducedAt))),
+                date: formatInstantDate(savedContact.introducedAt),
               })}
             />
           ) : (

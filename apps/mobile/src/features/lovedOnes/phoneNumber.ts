@@ -1,4 +1,9 @@
-import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/max';
+import {
+  getCountryCallingCode,
+  isSupportedCountry,
+  parsePhoneNumberFromString,
+  type CountryCode,
+} from 'libphonenumber-js/max';
 
 import { normalizeLine } from '../../validation/text';
 
@@ -6,8 +11,7 @@ const MOBILE_TYPES: (string | undefined)[] = ['MOBILE', 'FIXED_LINE_OR_MOBILE'];
 /** ITU zones 3 and 4, and the Faroe Islands. */
 const EUROPEAN_PREFIX = /^\+(3|4|298)/;
 
-function parseMobile(text: string, region: string): string | null {
-  const defaultCountry = isSupportedCountry(region) ? region : undefined;
+function parseMobile(text: string, defaultCountry: CountryCode | undefined): string | null {
   const number = parsePhoneNumberFromString(text, { defaultCountry, extract: false });
   return number && !number.ext && MOBILE_TYPES.includes(number.getType()) ? number.number : null;
 }
@@ -24,8 +28,14 @@ export function normalizePhoneNumber(text: string, region: string | undefined): 
     .replace(/^\((\+|00)(\d+)\)/, '$1$2')
     .trim();
   const regionCode = region?.toUpperCase() ?? '';
-  // "00" means "+" on every phone, also in a region with another international prefix.
-  return parseMobile(number.replace(/^00/, '+'), regionCode) ?? parseMobile(number, regionCode);
+  const country = isSupportedCountry(regionCode) ? regionCode : undefined;
+  const hasOwnCallingCode = country && number.startsWith(getCountryCallingCode(country));
+  return (
+    // "00" means "+" on every phone, also in a region with another international prefix.
+    parseMobile(number.replace(/^00/, '+'), country) ??
+    parseMobile(number, country) ??
+    (hasOwnCallingCode ? parseMobile(`+${number}`, country) : null)
+  );
 }
 
 export function isSmsSupported(mobileE164: string): boolean {
