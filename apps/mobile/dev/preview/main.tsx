@@ -9,6 +9,7 @@ import { createPreviewServices } from './services';
 
 declare global {
   /** Set by browser tests, which share one build among several servers. */
+  // eslint-disable-next-line no-var -- Only `var` declares a property of globalThis.
   var YEARPOST_API_URL: string | undefined;
 }
 

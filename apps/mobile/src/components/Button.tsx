@@ -45,6 +45,7 @@ export function Button({
   const { background, foreground } = BUTTON_VARIANTS[variant];
   return (
     <Touchable
+      role="button"
       label={accessibilityLabel}
       aria-busy={loading}
       disabled={disabled || loading}

@@ -21,6 +21,7 @@ export function Fab({ label, onPress, icon = 'add' }: FabProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Touchable
+      role="button"
       label={label}
       onPress={() => onPress()}
       style={[

@@ -33,6 +33,7 @@ export function IconButton({
   }[variant];
   return (
     <Touchable
+      role="button"
       label={label}
       disabled={disabled}
       onPress={() => onPress()}

@@ -49,7 +49,12 @@ export function Notice({
           {message}
         </Text>
         {action && (
-          <Touchable label={action.label} onPress={() => action.onPress()} style={styles.action}>
+          <Touchable
+            role="button"
+            label={action.label}
+            onPress={() => action.onPress()}
+            style={styles.action}
+          >
             <Text variant="label" color={color} style={styles.actionLabel}>
               {action.label}
             </Text>

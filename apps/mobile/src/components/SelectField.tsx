@@ -22,7 +22,12 @@ export function SelectField({
   const text = value ?? placeholder;
   return (
     <FieldFrame {...frameProps}>
-      <Touchable label={`${frameProps.label}, ${text}`} onPress={onPress} style={padding}>
+      <Touchable
+        role="button"
+        label={`${frameProps.label}, ${text}`}
+        onPress={onPress}
+        style={padding}
+      >
         <Text color={value ? 'text' : 'textMuted'} style={styles.value}>
           {text}
         </Text>

@@ -47,7 +47,12 @@ export function ToastHost(): ReactElement | null {
           {toast.message}
         </Text>
         {toast.action && (
-          <Touchable label={toast.action.label} onPress={runToastAction} style={styles.action}>
+          <Touchable
+            role="button"
+            label={toast.action.label}
+            onPress={runToastAction}
+            style={styles.action}
+          >
             <Text variant="label" color="inversePrimary">
               {toast.action.label}
             </Text>
