@@ -30,8 +30,13 @@ INSERT INTO deliveries (
     @id, @memory_id, @link_id, @channel, @address, @addressee_name, @role, @forwarded_by, @request_id, @source_link_id, @status, @created_at
 );
 
+-- ListDueRetryAddresses omits forwards, whose address was typed for them.
+-- name: ListDueRetryAddresses :many
+SELECT memory_id, address FROM deliveries
+WHERE next_attempt_at <= @now::timestamptz AND NOT is_awaiting_report AND forwarded_by IS NULL;
+
 -- name: ClaimDueRetries :many
-UPDATE deliveries SET attempts = attempts + 1, next_attempt_at = NULL
+UPDATE deliveries SET status = 'queued', attempts = attempts + 1, next_attempt_at = NULL
 WHERE id = ANY (ARRAY(
     SELECT due.id FROM deliveries AS due
     WHERE due.next_attempt_at <= @now::timestamptz AND NOT due.is_awaiting_report
@@ -98,6 +103,9 @@ SELECT other.id, other.memory_id
 FROM deliveries AS first
 JOIN deliveries AS other ON other.request_id = first.request_id AND other.address = first.address
 WHERE first.id = @id;
+
+-- name: EndDailyRetries :exec
+UPDATE deliveries SET next_attempt_at = NULL WHERE memory_id = @memory_id AND status = 'failed';
 
 -- SupersedeDeliveries also ends the retries to an address that is no longer current.
 -- name: SupersedeDeliveries :exec

@@ -1,7 +1,8 @@
 -- ListMemoriesOfTrustedLink returns the other memories that a trusted link may list and forward.
 -- They have a link of the same trusted contact, and either went to every address that this link
 -- went to, or are no later than its own. The second case ends when an address that may have
--- received this link is superseded, because that address can belong to a stranger.
+-- received this link is superseded, because that address can belong to a stranger. A message
+-- that was superseded before it was sent did not go to its address.
 -- name: ListMemoriesOfTrustedLink :many
 WITH own_deliveries AS (
     SELECT address, is_superseded FROM deliveries WHERE deliveries.link_id = @link_id AND deliveries.status <> 'bounced'
@@ -9,7 +10,9 @@ WITH own_deliveries AS (
     SELECT memories.id, memories.title, memories.deliver_at, memories.time_zone, memories.credit_kind,
         links.key_id, links.token_wrapped, memories.deliver_at <= own_memory.deliver_at AS is_no_later,
         ARRAY(SELECT address FROM own_deliveries) <@ ARRAY(
-            SELECT sent.address FROM deliveries AS sent WHERE sent.link_id = links.id AND sent.status <> 'bounced'
+            SELECT other.address FROM deliveries AS other
+            WHERE other.link_id = links.id
+                AND (other.status = 'sent' OR (other.status <> 'bounced' AND NOT other.is_superseded))
         ) AS has_same_addresses
     FROM links AS own_link
     JOIN memories AS own_memory ON own_memory.id = own_link.memory_id

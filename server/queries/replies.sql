@@ -7,9 +7,7 @@ INSERT INTO replies (id, memory_id, from_role, from_name, reaction, note, create
 VALUES (@id, @memory_id, @from_role, @from_name, NULLIF(@reaction::text, ''), NULLIF(@note::text, ''), @created_at)
 ON CONFLICT ON CONSTRAINT replies_one_per_role DO NOTHING;
 
--- name: HasSameReply :one
-SELECT EXISTS (
-    SELECT FROM replies
-    WHERE memory_id = @memory_id AND from_role = @from_role AND from_name = @from_name
-        AND COALESCE(reaction, '') = @reaction::text AND COALESCE(note, '') = @note::text
-);
+-- name: GetSameReplyID :one
+SELECT id FROM replies
+WHERE memory_id = @memory_id AND from_role = @from_role AND from_name = @from_name
+    AND COALESCE(reaction, '') = @reaction::text AND COALESCE(note, '') = @note::text;

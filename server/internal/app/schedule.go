@@ -4,9 +4,14 @@ import (
 	"context"
 	"fmt"
 	"sync"
+	"time"
 
 	"github.com/robfig/cron/v3"
 )
+
+// taskTimeout ends a run that hangs, for example on a dead database connection, because runs of one
+// task never overlap. Tasks commit in batches, so the next run continues the work.
+const taskTimeout = 10 * time.Minute
 
 // StartSchedule runs the scheduler pass and the maintenance now, and then periodically until Stop.
 // Tests call RunPass and RunMaintenance instead.
@@ -23,7 +28,9 @@ func (a *App) StartSchedule(ctx context.Context) error {
 	scheduler := cron.New(cron.WithChain(cron.SkipIfStillRunning(cron.DiscardLogger)))
 	for _, task := range tasks {
 		_, err := scheduler.AddFunc(task.spec, func() {
-			if err := task.run(ctx); err != nil && ctx.Err() == nil {
+			runCtx, cancelRun := context.WithTimeout(ctx, taskTimeout)
+			defer cancelRun()
+			if err := task.run(runCtx); err != nil && ctx.Err() == nil {
 				a.deps.Logger.Error("periodic task failed", "task", task.name, "error", err)
 			}
 		})

@@ -3,6 +3,7 @@ package delivery
 import (
 	"context"
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 
@@ -61,23 +62,36 @@ func listDestinations(email, mobileE164 string) []destination {
 	return destinations
 }
 
+func listAddresses(addressees []addressee) []string {
+	// Not nil, which a query would receive as NULL.
+	addresses := []string{}
+	for _, addressee := range addressees {
+		for _, destination := range addressee.destinations {
+			addresses = append(addresses, destination.address)
+		}
+	}
+	return addresses
+}
+
 // filterUnreached keeps the destinations that no live delivery of the memory has.
 func filterUnreached(addressees []addressee, deliveries []db.Delivery) []addressee {
-	isReached := map[string]bool{}
-	for _, delivery := range deliveries {
-		isReached[delivery.Address] = isReached[delivery.Address] || isLive(delivery)
+	return omitAddresses(addressees, deliveries, isLive)
+}
+
+// omitAddresses drops each destination with the address of a delivery that matches, and each
+// addressee who is left with none.
+func omitAddresses(addressees []addressee, deliveries []db.Delivery, matches func(db.Delivery) bool) []addressee {
+	isOmitted := func(candidate destination) bool {
+		return slices.ContainsFunc(deliveries, func(delivery db.Delivery) bool {
+			return delivery.Address == candidate.address && matches(delivery)
+		})
 	}
-	var unreached []addressee
-	for _, candidate := range addressees {
-		var destinations []destination
-		for _, destination := range candidate.destinations {
-			if !isReached[destination.address] {
-				destinations = append(destinations, destination)
-			}
-		}
-		if len(destinations) > 0 {
-			unreached = append(unreached, addressee{ListAddresseesRow: candidate.ListAddresseesRow, destinations: destinations})
+	var remaining []addressee
+	for _, addressee := range addressees {
+		addressee.destinations = slices.DeleteFunc(slices.Clone(addressee.destinations), isOmitted)
+		if len(addressee.destinations) > 0 {
+			remaining = append(remaining, addressee)
 		}
 	}
-	return unreached
+	return remaining
 }

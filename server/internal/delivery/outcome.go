@@ -12,8 +12,17 @@ import (
 	"yearpost.app/server/internal/sms"
 )
 
-// retryDelays[n-1] follows failed attempt n. The attempt after the last delay is the final one.
-var retryDelays = []time.Duration{time.Minute, 5 * time.Minute, 30 * time.Minute, 120 * time.Minute, 720 * time.Minute}
+// retryDelays[n-1] follows failed attempt n.
+var retryDelays = [...]time.Duration{time.Minute, 5 * time.Minute, 30 * time.Minute, 120 * time.Minute, 720 * time.Minute}
+
+const (
+	// regularAttemptCount is the number of attempts after which a delivery has failed.
+	regularAttemptCount = len(retryDelays) + 1
+	// dailyRetryCount further attempts follow if the fault was ours, because the sender may no longer
+	// be there to send the memory again.
+	dailyRetryCount = 30
+	dailyRetryDelay = 24 * time.Hour
+)
 
 // reportTimeout is how long a text message may wait for the gateway's report.
 const reportTimeout = time.Hour
@@ -102,8 +111,15 @@ func finishDelivery(delivery *db.Delivery, status db.DeliveryStatus, lastError *
 
 func failAttempt(delivery *db.Delivery, cause reason, now time.Time) {
 	finishDelivery(delivery, db.DeliveryStatusFailed, new(string(cause)))
-	if delivery.Attempts <= len(retryDelays) && !delivery.IsSuperseded {
+	if delivery.IsSuperseded {
+		return
+	}
+	hasDailyRetry := cause == reasonServiceUnavailable && delivery.ForwardedBy == nil &&
+		delivery.Attempts < regularAttemptCount+dailyRetryCount
+	if delivery.Attempts < regularAttemptCount {
 		delivery.Status, delivery.NextAttemptAt = db.DeliveryStatusQueued, addDelay(now, retryDelays[delivery.Attempts-1])
+	} else if hasDailyRetry {
+		delivery.NextAttemptAt = addDelay(now, dailyRetryDelay)
 	}
 }
 

@@ -93,23 +93,6 @@ func (s *Service) startMemories(ctx context.Context, tx platform.Transaction, id
 	return s.refreshMemories(ctx, tx, unreachableIDs)
 }
 
-func (s *Service) startDueRetries(ctx context.Context) error {
-	for claimedCount := claimBatchSize; claimedCount == claimBatchSize; {
-		err := s.runBatchTransaction(ctx, func(tx platform.Transaction) error {
-			attempts, err := tx.ClaimDueRetries(ctx, db.ClaimDueRetriesParams{Now: s.deps.Clock.Now(), RowLimit: claimBatchSize})
-			if err != nil {
-				return err
-			}
-			claimedCount = len(attempts)
-			return s.enqueueAttempts(ctx, tx, attempts)
-		})
-		if err != nil {
-			return fmt.Errorf("start due retries: %w", err)
-		}
-	}
-	return nil
-}
-
 func (s *Service) expireReports(ctx context.Context) error {
 	for {
 		overdue, err := s.deps.Queries.ListOverdueReports(ctx, db.ListOverdueReportsParams{

@@ -47,6 +47,9 @@ func (s *Service) Resend(ctx context.Context, userID, memoryID uuid.UUID) error 
 		if err := supersedeFormerAddresses(ctx, tx, memoryID, addressees); err != nil {
 			return err
 		}
+		if err := tx.EndDailyRetries(ctx, memoryID); err != nil {
+			return fmt.Errorf("end the daily retries of memory %s: %w", memoryID, err)
+		}
 		if err := s.startDeliveries(ctx, tx, unreached, origin); err != nil {
 			return err
 		}
@@ -59,13 +62,7 @@ func isLiveResend(delivery db.Delivery) bool {
 }
 
 func supersedeFormerAddresses(ctx context.Context, tx platform.Transaction, memoryID uuid.UUID, current []addressee) error {
-	var addresses []string
-	for _, addressee := range current {
-		for _, destination := range addressee.destinations {
-			addresses = append(addresses, destination.address)
-		}
-	}
-	if err := tx.SupersedeDeliveries(ctx, db.SupersedeDeliveriesParams{MemoryID: memoryID, CurrentAddresses: addresses}); err != nil {
+	if err := tx.SupersedeDeliveries(ctx, db.SupersedeDeliveriesParams{MemoryID: memoryID, CurrentAddresses: listAddresses(current)}); err != nil {
 		return fmt.Errorf("supersede the former addresses of memory %s: %w", memoryID, err)
 	}
 	return nil

@@ -56,14 +56,18 @@ func explainFailure(delivery db.Delivery) string {
 	case reasonNotConfirmed, reasonLost:
 		return fmt.Sprintf("We got no confirmation that our message reached %s.", delivery.Address)
 	default:
-		return fmt.Sprintf("We couldn’t get a message through to %s. The address may well be right.", delivery.Address)
+		explanation := fmt.Sprintf("We couldn’t get a message through to %s. The address may well be right.", delivery.Address)
+		if delivery.NextAttemptAt != nil {
+			explanation += fmt.Sprintf(" We’ll keep trying once a day for %d days.", dailyRetryCount)
+		}
+		return explanation
 	}
 }
 
 func buildDeliveredEmail(memory lockedMemory, state memoryState) message.Email {
 	summary := fmt.Sprintf("We have sent “%s” to %s.", memory.Title, memory.LovedOneName)
 	if state.isHeld {
-		summary = fmt.Sprintf("We have sent “%s” to %s’s trusted contact, who can pass it on.", memory.Title, memory.LovedOneName)
+		summary = fmt.Sprintf("We have sent “%s” to a trusted contact, who can pass it on to %s.", memory.Title, memory.LovedOneName)
 	}
 	return message.Email{
 		Subject:    fmt.Sprintf("Your memory for %s was delivered", memory.LovedOneName),

@@ -49,7 +49,8 @@ func (m lockedMemory) deriveState() memoryState {
 	var isSent, isQueued, reachedTrustedContact, reachesRecipient bool
 	for _, delivery := range m.deliveries {
 		isSent = isSent || delivery.Status == db.DeliveryStatusSent
-		isQueued = isQueued || delivery.Status == db.DeliveryStatusQueued
+		// A memory stays failed during a daily retry, so that its sender is not told again each day.
+		isQueued = isQueued || (delivery.Status == db.DeliveryStatusQueued && delivery.Attempts <= regularAttemptCount)
 		if isTrustedDelivery(delivery) {
 			reachedTrustedContact = reachedTrustedContact || delivery.Status == db.DeliveryStatusSent
 		} else {

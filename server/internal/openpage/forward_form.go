@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 
 	"yearpost.app/server/api"
+	"yearpost.app/server/internal/address"
 	"yearpost.app/server/internal/db"
 	"yearpost.app/server/internal/delivery"
 	"yearpost.app/server/internal/message"
@@ -118,6 +119,10 @@ func (h *handlers) submitForward(c *gin.Context, visit visit) error {
 		return err
 	}
 	form.To.Error = describeForwardError(refusal)
+	// The sender's country may not be the loved one's, so the completed number is shown before it is used.
+	if suggestion := address.SuggestMobile(form.To.Value, visit.Zone.String()); suggestion != "" && len(refusal.Fields) > 0 {
+		form.To.Value, form.To.Error = suggestion, "We added the country code. If this is the right number, forward again."
+	}
 	return h.writeMemoryPage(c, refusal.HTTPStatus(), visit, submittedForms{Forward: form})
 }
 

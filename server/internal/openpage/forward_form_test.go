@@ -82,6 +82,40 @@ func TestARefusedAddressStaysInTheFormWithItsReason(t *testing.T) {
 	}
 }
 
+func TestANumberWithoutItsCountryCodeIsCompletedForConfirmation(t *testing.T) {
+	t.Parallel()
+	f := deliverToTrustedContacts(t)
+	for _, typed := range []string{"0172 1234567", "0172/123 45 67", "(0172) 123-4567", "49 172 1234567", "０１７２\u00a01234567"} {
+		page := string(f.postForward(typed).RequireStatus(http.StatusUnprocessableEntity).Body)
+
+		require.Contains(t, page, `value="&#43;49 172 1234567"`, typed)
+		require.Contains(t, page, "We added the country code", typed)
+	}
+	require.Empty(t, f.Outbox.MessagesTo("+491721234567"))
+}
+
+func TestAnAddressIsAcceptedAsPeoplePasteIt(t *testing.T) {
+	t.Parallel()
+	expectedByTyped := map[string]string{
+		"Mia Keller <Mia@Example.com>":          childEmail,
+		"mailto:mia@example.com":                childEmail,
+		"\u200bmia@example.com.\r\n":            childEmail,
+		"+49 (0) 172 / 123 45 67":               "+491721234567",
+		"0049 172 1234567":                      "+491721234567",
+		"tel:+49-172-1234567":                   "+491721234567",
+		"\u202a+49\u00a0172\u20111234567\u202c": "+491721234567",
+	}
+	for typed, expected := range expectedByTyped {
+		t.Run(typed, func(t *testing.T) {
+			f := deliverToTrustedContacts(t)
+
+			f.postForward(typed).RequireStatus(http.StatusSeeOther)
+
+			require.Len(t, f.Outbox.MessagesTo(expected), 1)
+		})
+	}
+}
+
 func TestTheSixthForwardOfADayIsRefused(t *testing.T) {
 	t.Parallel()
 	f := deliverToTrustedContacts(t)

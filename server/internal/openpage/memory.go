@@ -33,8 +33,7 @@ func (h *handlers) loadSummary(ctx context.Context, memoryID uuid.UUID) (memoryS
 	if err != nil {
 		return memorySummary{}, problem.MapNoRows(err, "memory")
 	}
-	zone, err := schedule.LoadZone(*row.Memory.TimeZone)
-	return memorySummary{GetPageMemoryRow: row, Zone: zone}, err
+	return memorySummary{GetPageMemoryRow: row, Zone: schedule.LoadStoredZone(*row.Memory.TimeZone)}, nil
 }
 
 func (h *handlers) loadContent(ctx context.Context, summary memorySummary) (memoryContent, error) {

@@ -123,3 +123,13 @@ func TestAnUnknownRouteGivesABrowserAPageAndAnAPIClientAProblem(t *testing.T) {
 	require.Contains(t, string(page.Body), "Nothing to open here")
 	f.get(f.URL + "/unknown").RequireProblem(api.ProblemCodeNotFound)
 }
+
+func TestAMemoryOpensAfterItsTimeZoneWasDropped(t *testing.T) {
+	t.Parallel()
+	f := deliverMemory(t, testkit.MemoryInput{Title: "Still here"})
+
+	_, err := f.Deps.Pool.Exec(t.Context(), "UPDATE memories SET time_zone = 'Europe/Atlantis'")
+
+	require.NoError(t, err)
+	require.Contains(t, f.getHTML(f.pageURL), "Still here")
+}

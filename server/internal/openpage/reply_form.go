@@ -28,7 +28,8 @@ type replySection struct {
 	// Sent is the reply of this link's role, if there is one.
 	Sent   *api.Reply
 	SentOn string
-	// IsOwn is false when the other trusted contact sent it. Its content is then not shown.
+	// IsOwn is true at the address that the writer was redirected to. Only there is the content shown,
+	// because others can hold the same link: a trusted contact who printed the card, or a wrong address.
 	IsOwn bool
 }
 
@@ -45,11 +46,10 @@ func (h *handlers) buildReplySection(ctx context.Context, visit visit, form repl
 	if err != nil {
 		return nil, err
 	}
-	author := visit.getAuthor()
 	for _, sent := range replies {
-		if sent.FromRole == api.Role(author.Role) {
+		if sent.FromRole == api.Role(visit.Link.Role) {
 			section.Sent, section.SentOn = &sent, visit.formatDate(sent.CreatedAt)
-			section.IsOwn = sent.FromRole == api.RoleRecipient || sent.FromName == author.Name
+			section.IsOwn = sent.ID == visit.ReplyID
 		}
 	}
 	return section, nil
@@ -65,7 +65,7 @@ func (h *handlers) submitReply(c *gin.Context, visit visit) error {
 		form.IsRefused, form.Note.Error = true, describeReplyError(err)
 		return h.writeMemoryPage(c, http.StatusUnprocessableEntity, visit, submittedForms{Reply: form})
 	}
-	err = reply.New(h.deps).Send(c, visit.Memory, visit.getAuthor(), content)
+	visit.ReplyID, err = reply.New(h.deps).Send(c, visit.Memory, visit.getAuthor(), content)
 	if errors.Is(err, reply.ErrAlreadyReplied) {
 		form.IsRefused = true
 		return h.writeMemoryPage(c, http.StatusConflict, visit, submittedForms{Reply: form})

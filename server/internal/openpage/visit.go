@@ -2,6 +2,7 @@ package openpage
 
 import (
 	"net/http"
+	"net/url"
 	"strings"
 	"time"
 
@@ -17,6 +18,8 @@ import (
 // pastedPunctuation may follow a link that was copied out of a sentence. No token contains it.
 const pastedPunctuation = ".,;:!)]>\"' "
 
+const replyQueryParameter = "reply"
+
 // visit is an authorized request for one memory.
 type visit struct {
 	memorySummary
@@ -26,6 +29,8 @@ type visit struct {
 	Link *db.Link
 	// ForwardID names the forward that carried this memory together with others, or is uuid.Nil.
 	ForwardID uuid.UUID
+	// ReplyID names the reply that this visitor wrote, or is uuid.Nil.
+	ReplyID uuid.UUID
 }
 
 type visitHandler func(c *gin.Context, visit visit) error
@@ -38,10 +43,26 @@ func (v visit) isOpen() bool {
 
 // buildQuery returns the query string that forms and redirects carry along.
 func (v visit) buildQuery() string {
-	if v.ForwardID == uuid.Nil {
+	query := url.Values{}
+	if v.ForwardID != uuid.Nil {
+		query.Set(delivery.ForwardQueryParameter, v.ForwardID.String())
+	}
+	if v.ReplyID != uuid.Nil {
+		query.Set(replyQueryParameter, v.ReplyID.String())
+	}
+	if len(query) == 0 {
 		return ""
 	}
-	return "?" + delivery.ForwardQueryParameter + "=" + v.ForwardID.String()
+	return "?" + query.Encode()
+}
+
+// readQueryID returns uuid.Nil if the query parameter is absent or not an id.
+func readQueryID(c *gin.Context, parameter string) uuid.UUID {
+	id, err := uuid.Parse(strings.TrimRight(c.Query(parameter), pastedPunctuation))
+	if err != nil {
+		return uuid.Nil
+	}
+	return id
 }
 
 // readLinkToken accepts a token that was typed from a printed card in either case.
@@ -64,9 +85,7 @@ func (h *handlers) resolveLink(c *gin.Context) (visit, error) {
 	if !resolved.isOpen() && summary.Memory.Status != db.MemoryStatusScheduled {
 		return visit{}, errUnknownLink
 	}
-	if forwardID, err := uuid.Parse(strings.TrimRight(c.Query(delivery.ForwardQueryParameter), pastedPunctuation)); err == nil {
-		resolved.ForwardID = forwardID
-	}
+	resolved.ForwardID, resolved.ReplyID = readQueryID(c, delivery.ForwardQueryParameter), readQueryID(c, replyQueryParameter)
 	return resolved, nil
 }
 

@@ -7,6 +7,7 @@ import (
 	"strings"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 
 	"yearpost.app/server/api"
 	"yearpost.app/server/internal/db"
@@ -78,16 +79,18 @@ func New(deps *platform.Dependencies) *Service {
 	return &Service{deps: deps}
 }
 
-// Send stores the reply of author's role. Repeating the stored reply changes nothing, and any other
-// second reply is ErrAlreadyReplied. If the sender's account is deleted, the error is "not_found".
-func (s *Service) Send(ctx context.Context, memory db.Memory, author Author, content Content) error {
-	return s.deps.RunTransaction(ctx, func(tx platform.Transaction) error {
+// Send stores the reply of author's role and returns its id. Repeating the stored reply changes
+// nothing, and any other second reply is ErrAlreadyReplied. If the sender's account is deleted, the
+// error is "not_found".
+func (s *Service) Send(ctx context.Context, memory db.Memory, author Author, content Content) (uuid.UUID, error) {
+	replyID := uuid.New()
+	err := s.deps.RunTransaction(ctx, func(tx platform.Transaction) error {
 		sender, err := tx.LockUser(ctx, memory.UserID)
 		if err != nil {
 			return problem.MapNoRows(err, "sender")
 		}
 		rowCount, err := tx.CreateReply(ctx, db.CreateReplyParams{
-			ID:        uuid.New(),
+			ID:        replyID,
 			MemoryID:  memory.ID,
 			FromRole:  author.Role,
 			FromName:  author.Name,
@@ -99,7 +102,8 @@ func (s *Service) Send(ctx context.Context, memory db.Memory, author Author, con
 			return err
 		}
 		if rowCount == 0 {
-			return requireSameReply(ctx, tx.Queries, memory.ID, author, content)
+			replyID, err = getSameReplyID(ctx, tx.Queries, memory.ID, author, content)
+			return err
 		}
 		event := api.LiveEvent{Type: api.LiveEventTypeReplyReceived, MemoryID: memory.ID}
 		if err := events.Publish(ctx, tx.Queries, sender.ID, event); err != nil {
@@ -110,20 +114,21 @@ func (s *Service) Send(ctx context.Context, memory db.Memory, author Author, con
 		}
 		return notice.EnqueueEmail(ctx, s.deps, tx.Tx, *sender.Email, buildEmail(memory.Title, author, content))
 	})
+	return replyID, err
 }
 
-func requireSameReply(ctx context.Context, queries *db.Queries, memoryID uuid.UUID, author Author, content Content) error {
-	isSame, err := queries.HasSameReply(ctx, db.HasSameReplyParams{
+func getSameReplyID(ctx context.Context, queries *db.Queries, memoryID uuid.UUID, author Author, content Content) (uuid.UUID, error) {
+	replyID, err := queries.GetSameReplyID(ctx, db.GetSameReplyIDParams{
 		MemoryID: memoryID,
 		FromRole: author.Role,
 		FromName: author.Name,
 		Reaction: content.Reaction,
 		Note:     content.Note,
 	})
-	if err == nil && !isSame {
-		return ErrAlreadyReplied
+	if errors.Is(err, pgx.ErrNoRows) {
+		return uuid.Nil, ErrAlreadyReplied
 	}
-	return err
+	return replyID, err
 }
 
 func buildEmail(title string, author Author, content Content) message.Email {

@@ -9,7 +9,7 @@
   {{template "sentReply" .Sent}}
   <div class="notice success" role="status">{{template "icon" "check"}}<p>Sent on {{.SentOn}}.</p></div>
   {{- else}}
-  <p class="muted">Trusted contacts share one reply, and it was sent on {{.SentOn}}.</p>
+  <p class="muted">{{if $.Forward}}Trusted contacts share one reply, and it{{else}}The reply{{end}} was sent on {{.SentOn}}. It is for <bdi>{{$sender}}</bdi> alone, so it isn’t shown here.</p>
   {{- end}}
   {{- if .IsRefused}}
   <div class="notice warning" role="alert">{{template "icon" "alert"}}<p>A memory takes only one reply, so this one wasn’t sent.{{if .Note.Value}} Here is what you wrote, in case you’d like to keep it.{{end}}</p></div>
