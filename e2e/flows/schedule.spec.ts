@@ -85,6 +85,26 @@ test('a credit that is spent during the upload opens the Store', async ({ page, 
   await expect(page.getByRole('radio', { name: /^Single memory/ })).toBeVisible();
 });
 
+test('the stamp lands on the envelope with the date', async ({ page }) => {
+  await confirmSchedule(page, 'Next year');
+
+  const stamp = page.getByRole('img', { name: '10 January 2028' });
+
+  await waitUntilScheduled(page);
+  await expect(stamp.locator('..')).toHaveCSS('opacity', '1');
+  await expect.poll(async () => (await stamp.boundingBox())?.width).toBeLessThan(70);
+});
+
+test('the scheduled memory opens from the stamp, and leads back to Home', async ({ page }) => {
+  await confirmSchedule(page);
+
+  await getButton(page, 'See the memory').click();
+
+  await expect(getButton(page, 'Reschedule')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, 'New memory')).toBeVisible();
+});
+
 test('scheduling offline says to try again', async ({ page, context }) => {
   await context.setOffline(true);
 

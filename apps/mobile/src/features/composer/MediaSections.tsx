@@ -41,21 +41,24 @@ function GridSection(props: GridSectionProps): ReactElement | null {
     <View style={gridStyles.section}>
       <SectionLabel title={t(`${kind}.section`)} trailing={t('count', { count, max })} />
       {renderGrid(progress ? <ImportingTile /> : addTile)}
-      {progress ? (
-        <Hint
-          icon="shield-outline"
-          message={t('media.importing', {
-            position: Math.min(progress.importedCount + 1, progress.totalCount),
-            total: progress.totalCount,
-          })}
-        />
-      ) : (
-        <Hint
-          icon="shield-checkmark-outline"
-          color="success"
-          message={t('media.locationRemoved')}
-        />
-      )}
+      <View style={gridStyles.hints}>
+        {progress ? (
+          <Hint
+            icon="shield-outline"
+            message={t('media.importing', {
+              position: Math.min(progress.importedCount + 1, progress.totalCount),
+              total: progress.totalCount,
+            })}
+          />
+        ) : (
+          <Hint
+            icon="shield-checkmark-outline"
+            color="success"
+            message={t('media.locationRemoved')}
+          />
+        )}
+        {kind === 'photo' && count > 1 && <Hint icon="move" message={t('photo.reorderHint')} />}
+      </View>
     </View>
   );
 }

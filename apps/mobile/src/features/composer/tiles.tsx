@@ -53,6 +53,7 @@ export function RemoveTileButton({ label, onPress }: TileButtonProps): ReactElem
 
 export const gridStyles = StyleSheet.create({
   section: { gap: spacing.md },
+  hints: { gap: spacing.xs },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
   cell: { width: `${100 / COLUMN_COUNT}%`, aspectRatio: 1, padding: spacing.xs },
   wideCell: { width: `${200 / COLUMN_COUNT}%`, aspectRatio: 2, padding: spacing.xs },

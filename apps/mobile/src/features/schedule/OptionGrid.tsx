@@ -1,7 +1,7 @@
 import { radii, spacing } from '@yearpost/theme';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ScheduleOption } from '../../api/types';
 import { Card, Skeleton, Text } from '../../components';
@@ -10,6 +10,8 @@ import { describeOption } from './describeSchedule';
 
 const OPTION_HEIGHT = 60;
 const SKELETON_COUNT = 6;
+/** Below this window width, a date and an age fit on one line only in the compact style. */
+const COMPACT_WIDTH = 360;
 
 interface OptionCardProps {
   title: string;
@@ -19,15 +21,16 @@ interface OptionCardProps {
 }
 
 function OptionCard({ title, detail, isSelected, onPress }: OptionCardProps): ReactElement {
+  const isCompact = useWindowDimensions().width < COMPACT_WIDTH;
   return (
     <Card
       label={`${title}, ${detail}`}
       selected={isSelected}
       onPress={onPress}
-      style={[styles.cell, styles.card]}
+      style={[styles.cell, styles.card, isCompact && styles.compactCard]}
     >
       <Text variant="bodyStrong">{title}</Text>
-      <Text variant="footnote" color="textMuted">
+      <Text variant="footnote" color="textMuted" style={isCompact && styles.compactDetail}>
         {detail}
       </Text>
     </Card>
@@ -100,4 +103,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.md,
   },
+  compactCard: { minHeight: 0, paddingLeft: 10, paddingRight: spacing.xs },
+  compactDetail: { fontSize: 12 },
 });

@@ -66,19 +66,19 @@ export function SendingFailure({ draftId, error, onRetry }: SendingFailureProps)
   }
 
   function getRecovery(): Recovery {
-    const chooseDate = { label: t('sending.chooseDate'), onPress: () => setIsSheetOpen(true) };
+    const openSheet = (): void => setIsSheetOpen(true);
     if (isDateRefused) {
       return {
         title: t('sending.dateTitle'),
         message: t('sending.dateMessage'),
-        action: chooseDate,
+        action: { label: t('sending.chooseDate'), onPress: openSheet },
       };
     }
     if (isCreditMissing) {
       return {
         title: t('sending.creditTitle'),
         message: t('sending.creditMessage'),
-        action: chooseDate,
+        action: { label: t('common:continue'), onPress: openSheet },
       };
     }
     if (error instanceof MissingMediaError) {

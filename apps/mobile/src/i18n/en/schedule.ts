@@ -72,7 +72,7 @@ export const schedule = {
     missingMessage_one: 'One photo, recording or video is no longer on this phone.',
     missingMessage_other: '{{count}} photos, recordings or videos are no longer on this phone.',
     removeMissing: 'Go on without',
-    closedTitle: 'This memory can’t be changed',
+    closedTitle: 'It can’t be updated',
     closedMessage: '{{reason}} You can keep your words and new files as a new draft.',
     keepAsNew: 'Keep as a new draft',
     saved: 'Your changes are saved.',
