@@ -72,7 +72,7 @@ test('codes and account notices', async ({ page, server, account }) => {
   await account.call('POST', '/me/deletion/code');
 
   await captureEmail(page, server, 'sign-in-code', /sign-in code/);
-  await captureEmail(page, server, 'password-changed', /password was changed/);
+  await captureEmail(page, server, 'password-set', /password was set/);
   await captureEmail(page, server, 'new-address-code', /Confirm your new/);
   await captureEmail(page, server, 'address-changed', /address was changed/);
   await captureEmail(page, server, 'deletion-code', /code to delete/);

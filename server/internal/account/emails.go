@@ -28,11 +28,12 @@ var codeEmailTexts = map[db.CodePurpose]struct{ subject, heading, instruction, f
 	},
 }
 
-var passwordChangedEmail = message.Email{
-	Subject: "Your Yearpost password was changed",
-	Heading: "Your password was changed",
+// passwordSetEmail is true of a first password and of a changed one.
+var passwordSetEmail = message.Email{
+	Subject: "A password was set for your Yearpost account",
+	Heading: "Your new password is set",
 	Paragraphs: []string{
-		"A new password was set for your Yearpost account, and your other phones were signed out.",
+		"You can now sign in to Yearpost with it. Any other phone that was signed in has been signed out.",
 		"If this wasn’t you, sign in with an email code and set a new password in Settings.",
 	},
 }

@@ -102,7 +102,7 @@ func (s *Service) SetPassword(ctx context.Context, caller Identity, typedPasswor
 		if tokens, err = s.rotateSession(ctx, tx.Queries, caller.SessionID); err != nil {
 			return err
 		}
-		return notice.EnqueueEmail(ctx, s.deps, tx.Tx, *user.Email, passwordChangedEmail)
+		return notice.EnqueueEmail(ctx, s.deps, tx.Tx, *user.Email, passwordSetEmail)
 	})
 	return tokens, err
 }

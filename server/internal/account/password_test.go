@@ -92,5 +92,5 @@ func TestPasswordChangeIsAnnouncedByEmail(t *testing.T) {
 	server.WaitUntilIdle()
 	messages := server.Outbox.MessagesTo(user.Email)
 	require.Len(t, messages, 1)
-	require.Equal(t, "Your Yearpost password was changed", messages[0].Subject)
+	require.Equal(t, "A password was set for your Yearpost account", messages[0].Subject)
 }

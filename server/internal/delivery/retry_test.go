@@ -151,3 +151,18 @@ func TestDeletingTheLovedOneEndsTheDailyRetries(t *testing.T) {
 
 	require.Empty(t, f.Outbox.MessagesTo(liseEmail))
 }
+
+func TestDeletedSendersMemoryIsDeliveredAfterAnOutageOfSeveralDays(t *testing.T) {
+	f := newFixture(t)
+	memory := f.scheduleMemory(f.sender.CreateLovedOne(liseEmail))
+	f.DeleteAccount(f.sender, true)
+	f.Outbox.FailAddress(liseEmail)
+	for dayCount := range 7 {
+		f.RunPassAt(memory.DeliverAt.AddDate(0, 0, dayCount))
+	}
+	f.Outbox.AcceptAddress(liseEmail)
+
+	f.runPassAfter(day)
+
+	require.Len(t, f.Outbox.MessagesTo(liseEmail), 1)
+}

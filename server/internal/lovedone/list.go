@@ -15,12 +15,12 @@ import (
 
 // List returns the user's loved ones by name.
 func (s *Service) List(ctx context.Context, userID uuid.UUID) ([]api.LovedOne, error) {
-	return s.query(ctx, userID, nil)
+	return s.loadLovedOnes(ctx, userID, nil)
 }
 
 // Get returns one of the user's loved ones.
 func (s *Service) Get(ctx context.Context, userID, lovedOneID uuid.UUID) (api.LovedOne, error) {
-	lovedOnes, err := s.query(ctx, userID, &lovedOneID)
+	lovedOnes, err := s.loadLovedOnes(ctx, userID, &lovedOneID)
 	if err != nil {
 		return api.LovedOne{}, err
 	}
@@ -30,16 +30,13 @@ func (s *Service) Get(ctx context.Context, userID, lovedOneID uuid.UUID) (api.Lo
 	return lovedOnes[0], nil
 }
 
-func (s *Service) query(ctx context.Context, userID uuid.UUID, lovedOneID *uuid.UUID) ([]api.LovedOne, error) {
+func (s *Service) loadLovedOnes(ctx context.Context, userID uuid.UUID, lovedOneID *uuid.UUID) ([]api.LovedOne, error) {
 	queries, now := s.deps.Queries, s.deps.Clock.Now()
 	user, err := queries.GetUser(ctx, userID)
 	if err != nil {
 		return nil, problem.MapNoRows(err, "user")
 	}
-	zone, err := schedule.LoadZone(user.TimeZone)
-	if err != nil {
-		return nil, err
-	}
+	today := schedule.ToLocal(now, schedule.LoadStoredZone(user.TimeZone))
 	staleBefore, dueBefore := getDetailsCheckBounds(now)
 	rows, err := queries.ListLovedOnes(ctx, db.ListLovedOnesParams{
 		UserID: userID, LovedOneID: lovedOneID, StaleBefore: staleBefore, DueBefore: dueBefore,
@@ -66,7 +63,7 @@ func (s *Service) query(ctx context.Context, userID uuid.UUID, lovedOneID *uuid.
 
 	lovedOnes := make([]api.LovedOne, len(rows))
 	for index, row := range rows {
-		lovedOnes[index] = convertLovedOne(row, contacts[row.LovedOne.ID], schedule.ToLocal(now, zone))
+		lovedOnes[index] = convertLovedOne(row, contacts[row.LovedOne.ID], today)
 		lovedOnes[index].HeldCount = heldCounts[row.LovedOne.ID]
 	}
 	return lovedOnes, nil

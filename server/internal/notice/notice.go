@@ -1,5 +1,5 @@
-// Package notice sends emails and text messages that carry no memory, such as "your password was
-// changed". A notice is enqueued in the caller's transaction and retried until a relay accepts it.
+// Package notice sends emails and text messages that carry no memory, such as "a password was
+// set". A notice is enqueued in the caller's transaction and retried until a relay accepts it.
 package notice
 
 import (
