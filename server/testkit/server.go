@@ -104,6 +104,7 @@ func WaitUntil(t testing.TB, description string, condition func() bool) {
 	t.Helper()
 	deadline := time.Now().Add(time.Minute)
 	for !condition() {
+		require.NoError(t, t.Context().Err())
 		require.True(t, time.Now().Before(deadline), "timeout waiting until %s", description)
 		time.Sleep(10 * time.Millisecond)
 	}

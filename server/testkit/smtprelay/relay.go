@@ -43,6 +43,8 @@ type Relay struct {
 	Port int
 	// RootCAs verifies the relay's certificate.
 	RootCAs *x509.CertPool
+	// Certificate is what the relay presents after STARTTLS.
+	Certificate tls.Certificate
 
 	options Options
 
@@ -66,6 +68,7 @@ func New(t testing.TB, options Options) *Relay {
 		defer source.Close()
 		server.TLSConfig = &tls.Config{Certificates: source.TLS.Certificates}
 		relay.RootCAs.AddCert(source.Certificate())
+		relay.Certificate = source.TLS.Certificates[0]
 	}
 	go func() { _ = server.Serve(trackingListener{Listener: listener, relay: relay}) }()
 	t.Cleanup(func() {
