@@ -65,3 +65,15 @@ test('welcome while offline', async ({ page, context }) => {
   await expect(page.getByRole('alert')).toBeVisible();
   await capture(page, 'welcome-offline');
 });
+
+test('a render error', async ({ page, account }) => {
+  // A null item makes the first screen that reads the list throw while it renders.
+  await page.route('**/loved-ones', (route) => route.fulfill({ json: { items: [null] } }));
+  await page.goto('/');
+  await getField(page, 'Email').fill(account.email);
+  await getButton(page, 'Use a password').click();
+  await page.getByLabel('Password', { exact: true }).fill(account.password);
+  await getButton(page, 'Sign in').click();
+  await page.getByRole('heading', { name: 'Something went wrong' }).waitFor();
+  await capture(page, 'crash');
+});

@@ -35,6 +35,10 @@
   src: url('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf');
 }
 
+:root {
+  color-scheme: light dark;
+}
+
 body {
   display: grid;
   place-items: center;
@@ -49,6 +53,11 @@ body {
 input:focus,
 textarea:focus {
   outline: none;
+}
+
+/* A browser scrolls an `overflow: hidden` container to a focused field, which displaces a sheet. */
+[role='dialog'][aria-modal='true'] > div {
+  overflow: clip;
 }
 
 #root {
