@@ -89,8 +89,11 @@ export async function startRecording(page: Page) {
   await page.clock.setFixedTime(startTime);
   await getButton(page, 'Record your voice').click();
   await expect(page.getByRole('timer')).toHaveText('0:00');
-  // The browser's recorder yields no file until it has encoded some audio.
-  await page.waitForTimeout(500);
+  // The browser's recorder yields no file until it has audio, which shows as bars of unequal height.
+  const bars = page.getByRole('img', { name: 'Microphone level' }).locator('div');
+  await expect
+    .poll(() => bars.evaluateAll((all) => new Set(all.map((bar) => bar.clientHeight)).size))
+    .toBeGreaterThan(3);
   return (elapsedSec: number) => page.clock.setFixedTime(startTime + elapsedSec * 1000);
 }
 

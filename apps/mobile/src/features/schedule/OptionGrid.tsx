@@ -1,17 +1,15 @@
 import { radii, spacing } from '@yearpost/theme';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ScheduleOption } from '../../api/types';
-import { Card, Skeleton, Text } from '../../components';
+import { Card, Skeleton, Text, useIsNarrow } from '../../components';
 import { formatDate } from '../../i18n/format';
 import { describeOption } from './describeSchedule';
 
 const OPTION_HEIGHT = 60;
 const SKELETON_COUNT = 6;
-/** Below this window width, a date and an age fit on one line only in the compact style. */
-const COMPACT_WIDTH = 360;
 
 interface OptionCardProps {
   title: string;
@@ -21,7 +19,7 @@ interface OptionCardProps {
 }
 
 function OptionCard({ title, detail, isSelected, onPress }: OptionCardProps): ReactElement {
-  const isCompact = useWindowDimensions().width < COMPACT_WIDTH;
+  const isCompact = useIsNarrow();
   return (
     <Card
       label={`${title}, ${detail}`}

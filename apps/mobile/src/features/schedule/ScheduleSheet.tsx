@@ -8,7 +8,7 @@ import { isApiError } from '../../api/errors';
 import { useLovedOne } from '../../api/lovedOnes';
 import { useQuote, useScheduleOptions } from '../../api/schedule';
 import type { CreditKind, LovedOne, Memory, ScheduleOption } from '../../api/types';
-import { Button, Hint, Notice, Sheet } from '../../components';
+import { Button, Hint, Notice, RequestError, Sheet } from '../../components';
 import type { Schedule } from '../drafts/draft';
 import { CustomDateFields } from './CustomDateFields';
 import { describeRoute } from './describeSchedule';
@@ -29,7 +29,7 @@ interface ScheduleSheetProps {
   movedMemory?: Memory;
   isConfirming?: boolean;
   /** The failure of the last `onConfirm`. */
-  error?: unknown;
+  error?: Error | null;
   onChange(schedule: Schedule): void;
   /** Called only for a date that has a fitting credit. Otherwise the Store opens. */
   onConfirm(schedule: Schedule): void;
@@ -120,7 +120,7 @@ function ScheduleForm(props: ScheduleFormProps): ReactElement {
       )}
       {lovedOne && <Hint icon="people-outline" message={describeRoute(lovedOne)} />}
       {quoteQuery.isError && renderFailure(quoteQuery.error, quoteQuery.refetch)}
-      {props.error ? <Notice tone="danger" message={getErrorText(props.error)} /> : null}
+      <RequestError error={props.error ?? null} />
       <Button
         variant="accent"
         label={isCreditMissing ? t('continueToStore') : confirmLabel}
