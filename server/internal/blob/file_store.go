@@ -50,7 +50,7 @@ func (s *FileStore) WriteChunk(_ context.Context, key string, offset int64, chun
 		return err
 	}
 	defer file.Close()
-	if _, err := chunk.WriteTo(io.NewOffsetWriter(file, offset)); err != nil {
+	if _, err := chunk.WriteTo(&writebackWriter{file: file, offset: offset}); err != nil {
 		return fmt.Errorf("write blob %s at offset %d: %w", key, offset, err)
 	}
 	return file.Sync()
@@ -103,6 +103,20 @@ func (s *FileStore) createFile(path string) error {
 		return err
 	}
 	return errors.Join(file.Close(), syncDirectory(shardDirectory), syncDirectory(s.directory))
+}
+
+// writebackWriter sends each block toward the disk as it is written, so the disk works while the
+// rest of the chunk is still arriving and the final fsync has little left to wait for.
+type writebackWriter struct {
+	file   *os.File
+	offset int64
+}
+
+func (w *writebackWriter) Write(block []byte) (int, error) {
+	count, err := w.file.WriteAt(block, w.offset)
+	startWriteback(w.file, w.offset, int64(count))
+	w.offset += int64(count)
+	return count, err
 }
 
 func openFile(path string, flag int) (*os.File, error) {
