@@ -57,7 +57,7 @@ textarea:focus {
 
 /* A browser scrolls an `overflow: hidden` container to a focused field, which displaces a sheet. */
 [role='dialog'][aria-modal='true'] > div {
-  overflow: clip;
+  overflow: clip !important;
 }
 
 #root {

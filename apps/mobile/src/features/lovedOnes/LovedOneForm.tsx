@@ -59,7 +59,7 @@ export function LovedOneForm({ lovedOne, prefill, onSaved }: LovedOneFormProps):
   });
   const { reset } = form;
   const { isDirty } = form.formState;
-  const { dialogProps, goBackUnguarded } = useUnsavedChangesGuard(isDirty);
+  const { dialogProps, goBackUnguarded } = useUnsavedChangesGuard(isDirty && !followUp);
 
   // The form may have opened on cached data. Newer data replaces it while nothing is edited.
   const displayedLovedOne = useRef(lovedOne);
