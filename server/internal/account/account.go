@@ -35,9 +35,7 @@ func (s *Service) GetUser(ctx context.Context, userID uuid.UUID) (api.User, erro
 
 // UpdateUser changes the settings that are present in changes.
 func (s *Service) UpdateUser(ctx context.Context, userID uuid.UUID, changes api.UpdateUserJSONRequestBody) (api.User, error) {
-	params := db.UpdateUserSettingsParams{
-		ID: userID, TimeZone: changes.TimeZone, NotificationsEnabled: changes.NotificationsEnabled,
-	}
+	params := db.UpdateUserSettingsParams{ID: userID, NotificationsEnabled: changes.NotificationsEnabled}
 	var fields problem.Fields
 	if changes.DisplayName != nil {
 		displayName, err := usertext.ParseLine(*changes.DisplayName, maxDisplayNameLength)
@@ -45,8 +43,11 @@ func (s *Service) UpdateUser(ctx context.Context, userID uuid.UUID, changes api.
 		params.DisplayName = &displayName
 	}
 	if changes.TimeZone != nil {
-		_, err := schedule.LoadZone(*changes.TimeZone)
-		fields.Add("timeZone", err)
+		if zone, err := schedule.LoadZone(*changes.TimeZone); err != nil {
+			fields.Add("timeZone", err)
+		} else {
+			params.TimeZone = new(zone.String())
+		}
 	}
 	if err := fields.Err(); err != nil {
 		return api.User{}, err

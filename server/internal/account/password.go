@@ -6,7 +6,6 @@ import (
 	"fmt"
 	"unicode/utf8"
 
-	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"golang.org/x/text/unicode/norm"
 
@@ -99,30 +98,12 @@ func (s *Service) SetPassword(ctx context.Context, caller Identity, typedPasswor
 		if err != nil {
 			return fmt.Errorf("revoke the other sessions: %w", err)
 		}
-		if tokens, err = s.rotateSession(ctx, tx.Queries, caller.SessionID); err != nil {
+		if tokens, err = s.rotateUsedSession(ctx, tx.Queries, caller.SessionID); err != nil {
 			return err
 		}
 		return notice.EnqueueEmail(ctx, s.deps, tx.Tx, *user.Email, passwordSetEmail)
 	})
 	return tokens, err
-}
-
-// CreateWithPassword creates an account whose address has not been confirmed by a code. No route
-// calls it; it is for seeding a database.
-func (s *Service) CreateWithPassword(ctx context.Context, email, typedPassword, timeZone string) (userID uuid.UUID, err error) {
-	passwordHash, err := s.hashNewPassword(typedPassword)
-	if err != nil {
-		return uuid.Nil, err
-	}
-	err = s.deps.RunTransaction(ctx, func(tx platform.Transaction) error {
-		user, err := s.EnsureUser(ctx, tx.Queries, email, timeZone)
-		if err != nil {
-			return err
-		}
-		userID = user.ID
-		return tx.UpdateUserPassword(ctx, db.UpdateUserPasswordParams{ID: user.ID, PasswordHash: passwordHash})
-	})
-	return userID, err
 }
 
 func (s *Service) hashNewPassword(typedPassword string) (string, error) {

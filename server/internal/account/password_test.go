@@ -94,3 +94,14 @@ func TestPasswordChangeIsAnnouncedByEmail(t *testing.T) {
 	require.Len(t, messages, 1)
 	require.Equal(t, "A password was set for your Yearpost account", messages[0].Subject)
 }
+
+func TestTwoLostPasswordResponsesDoNotSignTheUserOut(t *testing.T) {
+	t.Parallel()
+	server := testkit.NewServer(t)
+	user := server.NewUser()
+
+	setPassword(user, password).RequireStatus(http.StatusOK)
+	setPassword(user, password).RequireStatus(http.StatusOK)
+
+	refreshUser(server, user).Get("/me").RequireStatus(http.StatusOK)
+}

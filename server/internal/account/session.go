@@ -106,6 +106,19 @@ func (s *Service) SignOut(ctx context.Context, token string) error {
 	return nil
 }
 
+// rotateUsedSession returns the current tokens if no request has used them. Their response may
+// have been lost, and another rotation would make the client's refresh token look like a copy.
+func (s *Service) rotateUsedSession(ctx context.Context, queries *db.Queries, sessionID uuid.UUID) (api.Tokens, error) {
+	session, err := queries.LockSession(ctx, sessionID)
+	if err != nil {
+		return api.Tokens{}, mapMissingSession(err)
+	}
+	if session.GenerationUsedAt == nil {
+		return s.issueTokens(session)
+	}
+	return s.rotateSession(ctx, queries, sessionID)
+}
+
 func (s *Service) rotateSession(ctx context.Context, queries *db.Queries, sessionID uuid.UUID) (api.Tokens, error) {
 	session, err := queries.RotateSession(ctx, db.RotateSessionParams{ID: sessionID, ExpiresAt: time.Now().Add(sessionLifetime)})
 	if err != nil {

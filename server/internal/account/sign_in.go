@@ -3,6 +3,7 @@ package account
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -12,8 +13,6 @@ import (
 	"yearpost.app/server/internal/platform"
 	"yearpost.app/server/internal/schedule"
 )
-
-const fallbackTimeZone = "UTC"
 
 // RequestSignInCode emails a sign-in code to any valid address.
 func (s *Service) RequestSignInCode(ctx context.Context, typedEmail string) (api.CodeSent, error) {
@@ -46,12 +45,13 @@ func (s *Service) SignInWithCode(ctx context.Context, request api.VerifySignInCo
 // one with its sign-up credits. queries must belong to a transaction.
 func (s *Service) EnsureUser(ctx context.Context, queries *db.Queries, email, timeZone string) (db.User, error) {
 	// The zone comes from the device, and the user cannot correct it before signing in.
-	if _, err := schedule.LoadZone(timeZone); err != nil {
-		timeZone = fallbackTimeZone
+	zone, err := schedule.LoadZone(timeZone)
+	if err != nil {
+		zone = time.UTC
 	}
 	now := s.deps.Clock.Now()
 	createdCount, err := queries.CreateUserIfAbsent(ctx, db.CreateUserIfAbsentParams{
-		ID: uuid.New(), Email: email, TimeZone: timeZone, CreatedAt: now,
+		ID: uuid.New(), Email: email, TimeZone: zone.String(), CreatedAt: now,
 	})
 	if err != nil {
 		return db.User{}, fmt.Errorf("create the user: %w", err)

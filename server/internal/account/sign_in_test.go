@@ -222,3 +222,13 @@ func TestResponsesDoNotRevealAnAccount(t *testing.T) {
 	require.Equal(t, expected, probe(withPassword.Email))
 	require.Equal(t, expected, probe(server.NewUser().Email))
 }
+
+func TestDeviceTimeZoneThatIsAnOffsetIsKept(t *testing.T) {
+	t.Parallel()
+	server := testkit.NewServer(t)
+	request := api.VerifySignInCodeJSONRequestBody{Email: email, Code: server.RequestSignInCode(email), TimeZone: "GMT+02:00"}
+
+	tokens := testkit.Decode[api.Tokens](server.NewClient().Post("/auth/code/verify", request))
+
+	require.Equal(t, "Etc/GMT-2", testkit.Decode[api.User](server.NewUserWithTokens(email, tokens).Get("/me")).TimeZone)
+}

@@ -4,13 +4,7 @@
 // timestamp type is scanned into the same form.
 package schedule
 
-import (
-	"fmt"
-	"regexp"
-	"sync"
-	"time"
-	_ "time/tzdata" // The host may have no zone database.
-)
+import "time"
 
 // The formats of a local date and of a local date and time in the API.
 const (
@@ -19,28 +13,6 @@ const (
 )
 
 const day = 24 * time.Hour
-
-var zoneNamePattern = regexp.MustCompile(`^[A-Z][\w+-]*(/[A-Z][\w+-]*)*$`)
-
-// zoneCache exists because time.LoadLocation reads and parses the zone on every call.
-var zoneCache sync.Map
-
-// LoadZone returns the IANA zone called name.
-func LoadZone(name string) (*time.Location, error) {
-	if zone, isCached := zoneCache.Load(name); isCached {
-		return zone.(*time.Location), nil
-	}
-	// time.LoadLocation also accepts "", "Local" and file names such as "localtime".
-	if name == "Local" || !zoneNamePattern.MatchString(name) {
-		return nil, fmt.Errorf("time zone %q is not an IANA name", name)
-	}
-	zone, err := time.LoadLocation(name)
-	if err != nil {
-		return nil, err
-	}
-	zoneCache.Store(name, zone)
-	return zone, nil
-}
 
 // ToLocal returns the local time of instant in zone.
 func ToLocal(instant time.Time, zone *time.Location) time.Time {

@@ -57,7 +57,7 @@ func (s Slot) GetRange(now time.Time) (db.CreditKind, error) {
 	}
 }
 
-// GetLockTime returns the last instant at which a memory due at deliverAt can be edited or moved.
+// GetLockTime returns the instant from which a memory due at deliverAt cannot be edited or moved.
 func GetLockTime(deliverAt time.Time) time.Time {
 	return deliverAt.Add(-lockLeadTime)
 }
