@@ -4,12 +4,10 @@ import (
 	"context"
 
 	"yearpost.app/server/api"
-	"yearpost.app/server/internal/delivery"
-	"yearpost.app/server/internal/memory"
 )
 
 func (h *handlers) ForwardHeldMemories(ctx context.Context, request api.ForwardHeldMemoriesRequestObject) (api.ForwardHeldMemoriesResponseObject, error) {
-	if err := delivery.New(h.deps).ForwardHeld(ctx, getUserID(ctx), request.LovedOneID); err != nil {
+	if err := h.deliveries.ForwardHeld(ctx, getUserID(ctx), request.LovedOneID); err != nil {
 		return nil, err
 	}
 	response, err := h.getLovedOneResponse(ctx, request.LovedOneID)
@@ -17,17 +15,17 @@ func (h *handlers) ForwardHeldMemories(ctx context.Context, request api.ForwardH
 }
 
 func (h *handlers) ResendMemory(ctx context.Context, request api.ResendMemoryRequestObject) (api.ResendMemoryResponseObject, error) {
-	if err := delivery.New(h.deps).Resend(ctx, getUserID(ctx), request.MemoryID); err != nil {
+	if err := h.deliveries.Resend(ctx, getUserID(ctx), request.MemoryID); err != nil {
 		return nil, err
 	}
-	result, err := memory.New(h.deps).Get(ctx, getUserID(ctx), request.MemoryID)
+	result, err := h.memories.Get(ctx, getUserID(ctx), request.MemoryID)
 	return api.ResendMemory200JSONResponse{MemoryJSONResponse: api.MemoryJSONResponse(result)}, err
 }
 
 func (h *handlers) ForwardMemory(ctx context.Context, request api.ForwardMemoryRequestObject) (api.ForwardMemoryResponseObject, error) {
-	if err := delivery.New(h.deps).ForwardAsSender(ctx, getUserID(ctx), request.MemoryID, request.Body.ID, request.Body.To); err != nil {
+	if err := h.deliveries.ForwardAsSender(ctx, getUserID(ctx), request.MemoryID, request.Body.ID, request.Body.To); err != nil {
 		return nil, err
 	}
-	result, err := memory.New(h.deps).Get(ctx, getUserID(ctx), request.MemoryID)
+	result, err := h.memories.Get(ctx, getUserID(ctx), request.MemoryID)
 	return api.ForwardMemory200JSONResponse{MemoryJSONResponse: api.MemoryJSONResponse(result)}, err
 }

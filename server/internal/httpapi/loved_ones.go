@@ -6,16 +6,15 @@ import (
 	"github.com/google/uuid"
 
 	"yearpost.app/server/api"
-	"yearpost.app/server/internal/lovedone"
 )
 
 func (h *handlers) ListLovedOnes(ctx context.Context, _ api.ListLovedOnesRequestObject) (api.ListLovedOnesResponseObject, error) {
-	items, err := lovedone.New(h.deps).List(ctx, getUserID(ctx))
+	items, err := h.lovedOnes.List(ctx, getUserID(ctx))
 	return api.ListLovedOnes200JSONResponse{Items: items}, err
 }
 
 func (h *handlers) SaveLovedOne(ctx context.Context, request api.SaveLovedOneRequestObject) (api.SaveLovedOneResponseObject, error) {
-	if err := lovedone.New(h.deps).Save(ctx, getUserID(ctx), request.LovedOneID, *request.Body); err != nil {
+	if err := h.lovedOnes.Save(ctx, getUserID(ctx), request.LovedOneID, *request.Body); err != nil {
 		return nil, err
 	}
 	response, err := h.getLovedOneResponse(ctx, request.LovedOneID)
@@ -23,11 +22,11 @@ func (h *handlers) SaveLovedOne(ctx context.Context, request api.SaveLovedOneReq
 }
 
 func (h *handlers) DeleteLovedOne(ctx context.Context, request api.DeleteLovedOneRequestObject) (api.DeleteLovedOneResponseObject, error) {
-	return api.DeleteLovedOne204Response{}, lovedone.New(h.deps).Delete(ctx, getUserID(ctx), request.LovedOneID)
+	return api.DeleteLovedOne204Response{}, h.lovedOnes.Delete(ctx, getUserID(ctx), request.LovedOneID)
 }
 
 func (h *handlers) ConfirmLovedOneDetails(ctx context.Context, request api.ConfirmLovedOneDetailsRequestObject) (api.ConfirmLovedOneDetailsResponseObject, error) {
-	if err := lovedone.New(h.deps).ConfirmDetails(ctx, getUserID(ctx), request.LovedOneID); err != nil {
+	if err := h.lovedOnes.ConfirmDetails(ctx, getUserID(ctx), request.LovedOneID); err != nil {
 		return nil, err
 	}
 	response, err := h.getLovedOneResponse(ctx, request.LovedOneID)
@@ -35,7 +34,7 @@ func (h *handlers) ConfirmLovedOneDetails(ctx context.Context, request api.Confi
 }
 
 func (h *handlers) IntroduceTrustedContact(ctx context.Context, request api.IntroduceTrustedContactRequestObject) (api.IntroduceTrustedContactResponseObject, error) {
-	if err := lovedone.New(h.deps).Introduce(ctx, getUserID(ctx), request.LovedOneID, request.TrustedContactID); err != nil {
+	if err := h.lovedOnes.Introduce(ctx, getUserID(ctx), request.LovedOneID, request.TrustedContactID); err != nil {
 		return nil, err
 	}
 	response, err := h.getLovedOneResponse(ctx, request.LovedOneID)
@@ -43,6 +42,6 @@ func (h *handlers) IntroduceTrustedContact(ctx context.Context, request api.Intr
 }
 
 func (h *handlers) getLovedOneResponse(ctx context.Context, lovedOneID uuid.UUID) (api.LovedOneJSONResponse, error) {
-	lovedOne, err := lovedone.New(h.deps).Get(ctx, getUserID(ctx), lovedOneID)
+	lovedOne, err := h.lovedOnes.Get(ctx, getUserID(ctx), lovedOneID)
 	return api.LovedOneJSONResponse(lovedOne), err
 }

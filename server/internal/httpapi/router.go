@@ -15,10 +15,6 @@ import (
 
 func init() { gin.SetMode(gin.ReleaseMode) }
 
-type handlers struct {
-	deps *platform.Dependencies
-}
-
 // NewRouter returns an engine with the API and the health checks. More routes may be added to it.
 func NewRouter(deps *platform.Dependencies) (*gin.Engine, error) {
 	spec, err := openapi3.NewLoader().LoadFromData(api.Spec)
@@ -50,12 +46,12 @@ func NewRouter(deps *platform.Dependencies) (*gin.Engine, error) {
 		c.String(http.StatusOK, "ok\n")
 	})
 
-	strictHandler := api.NewStrictHandlerWithOptions(&handlers{deps: deps}, nil, api.StrictGinServerOptions{
+	strictHandler := api.NewStrictHandlerWithOptions(newHandlers(deps), nil, api.StrictGinServerOptions{
 		RequestErrorHandlerFunc:  writeInvalidRequest,
 		HandlerErrorFunc:         writeProblem,
 		ResponseErrorHandlerFunc: writeProblem,
 	})
-	operations := router.Group("", setAPIHeaders, newAuthenticator(deps, spec), validateRequest)
+	operations := router.Group("", setAPIHeaders, limitBody, newAuthenticator(deps, spec), validateRequest)
 	api.RegisterHandlersWithOptions(operations, strictHandler, api.GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, _ int) { writeInvalidRequest(c, err) },
 	})

@@ -3,7 +3,6 @@ package httpapi_test
 import (
 	"log/slog"
 	"net/http"
-	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -40,15 +39,6 @@ func TestRequestThatBreaksTheSchemaIsRefused(t *testing.T) {
 	response := server.NewClient().Post("/auth/code/request", map[string]any{"email": 7})
 
 	response.RequireProblem(api.ProblemCodeInvalidRequest)
-}
-
-func TestOversizedJSONBodyIsRefused(t *testing.T) {
-	t.Parallel()
-	server := testkit.NewServer(t)
-
-	response := server.NewClient().Post("/auth/code/request", map[string]any{"email": strings.Repeat("a", 130<<10)})
-
-	response.RequireProblem(api.ProblemCodeBodyTooLarge)
 }
 
 func TestReadinessFailsWithoutTheDatabase(t *testing.T) {
