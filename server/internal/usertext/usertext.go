@@ -11,6 +11,11 @@ import (
 	"yearpost.app/server/internal/problem"
 )
 
+// lineBreakReplacer covers the line breaks of Unicode. Word and Pages paste some of them.
+var lineBreakReplacer = strings.NewReplacer(
+	"\r\n", "\n", "\r", "\n", "\v", "\n", "\f", "\n", "\u0085", "\n", "\u2028", "\n", "\u2029", "\n",
+)
+
 // ParseLine returns text as one trimmed, non-empty line of at most maxLength code points.
 func ParseLine(text string, maxLength int) (string, error) {
 	line, err := parse(strings.Join(strings.Fields(text), " "), maxLength)
@@ -23,7 +28,7 @@ func ParseLine(text string, maxLength int) (string, error) {
 // ParseMultiline returns text trimmed, with LF line breaks and at most maxLength code points.
 // The result may be empty.
 func ParseMultiline(text string, maxLength int) (string, error) {
-	return parse(strings.NewReplacer("\r\n", "\n", "\r", "\n").Replace(text), maxLength)
+	return parse(lineBreakReplacer.Replace(text), maxLength)
 }
 
 // IsBlank reports whether text has no visible character.

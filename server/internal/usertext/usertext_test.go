@@ -52,3 +52,12 @@ func TestParseMultilineCountsCRLFAsOneCharacter(t *testing.T) {
 	require.NoError(t, err)
 	require.Equal(t, "a\nb", actual)
 }
+
+func TestParseMultilineReadsEveryPastedLineBreakAsLF(t *testing.T) {
+	for _, lineBreak := range []string{"\r", "\v", "\f", "\u0085", "\u2028", "\u2029"} {
+		actual, err := usertext.ParseMultiline("a"+lineBreak+"b", 3)
+
+		require.NoError(t, err, "%q", lineBreak)
+		require.Equal(t, "a\nb", actual)
+	}
+}
