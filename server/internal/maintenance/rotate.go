@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
+	"yearpost.app/server/internal/notice"
 	"yearpost.app/server/internal/platform"
 )
 
@@ -26,34 +27,45 @@ type wrappedValue struct {
 	Wrapped []byte
 }
 
-// RotateKey wraps every stored key and link token again under the keyring's current secret. Each
-// batch commits alone and waits for no lock, so servers keep running and a rerun resumes.
-func (s *Service) RotateKey(ctx context.Context) (Rotation, error) {
-	var rotation Rotation
+// RotateKey wraps every stored key, link token and queued notice again under the keyring's current
+// secret. Each batch commits alone and skips locked rows, so servers keep running and a rerun resumes.
+func (s *Service) RotateKey(ctx context.Context) (rotation Rotation, err error) {
+	rotation.RewrappedCount, rotation.RemainingCount, err = notice.RewrapQueued(ctx, s.deps)
+	if err != nil {
+		return rotation, err
+	}
 	for _, column := range WrappedColumns {
-		for afterID := new(uuid.Nil); afterID != nil; {
-			err := s.deps.RunTransaction(ctx, func(tx platform.Transaction) error {
-				values, err := s.lockBatch(ctx, tx.Tx, column, *afterID)
-				if err != nil || len(values) == 0 {
-					afterID = nil
-					return err
-				}
-				afterID = &values[len(values)-1].ID
-				rewrappedCount, err := s.rewrapBatch(ctx, tx.Tx, column, values)
-				rotation.RewrappedCount += rewrappedCount
-				return err
-			})
-			if err != nil {
-				return rotation, fmt.Errorf("rotate %s: %w", column.Table, err)
-			}
+		rewrappedCount, err := s.rewrapColumn(ctx, column)
+		if err != nil {
+			return rotation, fmt.Errorf("rotate %s: %w", column.Table, err)
 		}
 		remainingCount, err := s.countRemaining(ctx, column)
 		if err != nil {
 			return rotation, fmt.Errorf("count the remaining values of %s: %w", column.Table, err)
 		}
+		rotation.RewrappedCount += rewrappedCount
 		rotation.RemainingCount += remainingCount
 	}
 	return rotation, nil
+}
+
+func (s *Service) rewrapColumn(ctx context.Context, column WrappedColumn) (rewrappedCount int, err error) {
+	afterID := uuid.Nil
+	for {
+		var values []wrappedValue
+		err := s.deps.RunTransaction(ctx, func(tx platform.Transaction) (err error) {
+			if values, err = s.lockBatch(ctx, tx.Tx, column, afterID); err != nil {
+				return err
+			}
+			batchCount, err := s.rewrapBatch(ctx, tx.Tx, column, values)
+			rewrappedCount += batchCount
+			return err
+		})
+		if err != nil || len(values) == 0 {
+			return rewrappedCount, err
+		}
+		afterID = values[len(values)-1].ID
+	}
 }
 
 func (s *Service) lockBatch(ctx context.Context, tx pgx.Tx, column WrappedColumn, afterID uuid.UUID) ([]wrappedValue, error) {
