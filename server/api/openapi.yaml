@@ -3,9 +3,14 @@ info:
   title: Yearpost API
   version: 1.0.0
   description: |
-    The API behind the Yearpost app. Every mutation is safe to repeat, and an id that belongs to
-    another account answers 404. Errors are RFC 9457 problem documents with a stable `code`.
-    Text lengths count Unicode code points.
+    The API behind the Yearpost app. A mutation is safe to repeat, except that a code works once.
+    An id that belongs to another account answers 404, except a media id in a request body, which
+    answers 409: `media_conflict` when it is declared and `upload_incomplete` when it is committed.
+
+    Errors are RFC 9457 problem documents with a stable `code`. A request that breaks this schema
+    answers 400 `invalid_request`; a value that breaks a rule in a description answers 422
+    `validation_failed` with `errors`. Text lengths count Unicode code points. A JSON body has at
+    most 128 KiB, or 3 MiB for `createMemory` and `updateMemory`; a larger one answers 413.
 
     `GET /events` upgrades to a WebSocket that sends one `LiveEvent` for each change. The client
     offers two subprotocols: `bearer` and the access token.
@@ -25,6 +30,9 @@ paths:
     post:
       operationId: verifySignInCode
       summary: Sign in with a code. The first sign-in creates the account.
+      description: |
+        A code lasts 10 minutes and allows 5 attempts. `timeZone` applies only to a new account,
+        and an unknown one is stored as UTC.
       security: []
       requestBody:
         required: true
@@ -36,7 +44,7 @@ paths:
               properties:
                 email: { type: string }
                 code: { type: string }
-                timeZone: { type: string }
+                timeZone: { $ref: '#/components/schemas/TimeZone' }
       responses:
         '200': { $ref: '#/components/responses/Tokens' }
         default: { $ref: '#/components/responses/Problem' }
@@ -92,7 +100,7 @@ paths:
               type: object
               properties:
                 displayName: { type: string, description: 1 to 80 characters. }
-                timeZone: { type: string }
+                timeZone: { $ref: '#/components/schemas/TimeZone' }
                 notificationsEnabled: { type: boolean }
       responses:
         '200': { $ref: '#/components/responses/User' }
@@ -299,7 +307,7 @@ paths:
               type: object
               required: [timeZone]
               properties:
-                timeZone: { type: string }
+                timeZone: { $ref: '#/components/schemas/TimeZone' }
                 lovedOneId: { type: string, format: uuid }
       responses:
         '200':
@@ -320,7 +328,7 @@ paths:
               required: [localDateTime, timeZone]
               properties:
                 localDateTime: { $ref: '#/components/schemas/LocalDateTime' }
-                timeZone: { type: string }
+                timeZone: { $ref: '#/components/schemas/TimeZone' }
                 lovedOneId: { type: string, format: uuid, description: Adds `age` to the quote. }
                 memoryId:
                   { type: string, format: uuid, description: The scheduled memory being moved. }
@@ -357,7 +365,8 @@ paths:
       summary: Create or replace an unconfirmed memory, and report each file's stored offset.
       description: |
         A file that is declared again keeps its stored bytes. For a memory that is past `draft`
-        nothing changes, and the response has its status and no uploads.
+        nothing changes, and the response has its status and no uploads. An account holds at most
+        5 unconfirmed memories (`too_many_unconfirmed`), each for 7 idle days.
       requestBody:
         required: true
         content:
@@ -395,7 +404,10 @@ paths:
     patch:
       operationId: updateMemory
       summary: Reschedule a memory, replace its content, or both, in one transaction.
-      description: A cancelled memory whose content was kept accepts `content` only.
+      description: |
+        A memory locks 5 minutes before `deliverAt` (`memory_locked`). A cancelled memory whose
+        content was kept accepts `content` only. `timeZone` defaults to the memory's own and needs
+        `localDateTime`. A new recipient gets a new link.
       requestBody:
         required: true
         content:
@@ -404,8 +416,9 @@ paths:
               type: object
               properties:
                 localDateTime: { $ref: '#/components/schemas/LocalDateTime' }
-                timeZone: { type: string }
+                timeZone: { $ref: '#/components/schemas/TimeZone' }
                 content: { $ref: '#/components/schemas/MemoryContent' }
+                revision: { $ref: '#/components/schemas/ExpectedRevision' }
       responses:
         '200': { $ref: '#/components/responses/Memory' }
         default: { $ref: '#/components/responses/Problem' }
@@ -415,7 +428,9 @@ paths:
       parameters:
         - name: keepContent
           in: query
-          description: Keep a cancelled memory's content, so that it is listed in the `kept` view.
+          description: |
+            Keep a cancelled memory's content, so that it is listed in the `kept` view. An account
+            keeps at most 20 (`too_many_kept`).
           schema: { type: boolean }
       responses:
         '204': { description: The memory is cancelled. }
@@ -445,7 +460,10 @@ paths:
     put:
       operationId: uploadChunk
       summary: Store whole DARE 2.0 packages, at most 128, at a ciphertext offset.
-      description: A wrong offset answers 409 `offset_mismatch` with the stored `offset`.
+      description: |
+        The request needs a `Content-Length`; over 8,392,704 bytes it answers 413. A wrong offset
+        answers 409 `offset_mismatch` with the stored `offset`. A chunk that splits a package,
+        passes the end of the file or fails authentication answers 422 `chunk_invalid`.
       parameters:
         - {
             name: offset,
@@ -471,6 +489,9 @@ paths:
     post:
       operationId: confirmMemory
       summary: Consume a credit and schedule the memory. Without a fitting credit it answers 402.
+      description: |
+        The date is at least 10 minutes (`date_too_soon`) and at most 25 years (`date_too_far`)
+        ahead. A memory that is already confirmed is returned unchanged.
       requestBody:
         required: true
         content:
@@ -480,7 +501,8 @@ paths:
               required: [localDateTime, timeZone]
               properties:
                 localDateTime: { $ref: '#/components/schemas/LocalDateTime' }
-                timeZone: { type: string }
+                timeZone: { $ref: '#/components/schemas/TimeZone' }
+                revision: { $ref: '#/components/schemas/ExpectedRevision' }
                 reopen:
                   type: boolean
                   description: Schedule a cancelled memory whose content was kept, under a new link.
@@ -652,6 +674,7 @@ components:
         - offset_mismatch
         - chunk_invalid
         - upload_incomplete
+        - revision_mismatch
         - memory_locked
         - memory_cancelled
         - memory_already_sent
@@ -803,6 +826,10 @@ components:
         isSender: { type: boolean }
         introducedAt: { type: string, format: date-time }
 
+    TimeZone:
+      type: string
+      description: An IANA name, or a whole-hour offset such as `GMT+02:00`, stored as `Etc/GMT-2`.
+      example: Europe/Berlin
     LocalDate: { type: string, pattern: '^\d{4}-\d{2}-\d{2}$', example: '2041-05-03' }
     LocalDateTime:
       { type: string, pattern: '^\d{4}-\d{2}-\d{2}T\d{2}:\d{2}$', example: '2041-05-03T09:00' }
@@ -934,6 +961,13 @@ components:
             canForward: { type: boolean }
             previewUrl: { type: string }
             archiveUrl: { type: string }
+            revision: { type: string, description: Changes with every edit of the content. }
+    ExpectedRevision:
+      type: string
+      description: |
+        The `revision` that the client last received for this memory. If the content has changed
+        since, the request answers 409 `revision_mismatch` and changes nothing. It keeps a request
+        that timed out and arrives late from undoing a newer one.
     RichTextNode:
       type: object
       description: A ProseMirror node.
@@ -944,7 +978,9 @@ components:
       additionalProperties: true
     EncryptedBody:
       type: object
-      description: ProseMirror JSON of at most 2,000,000 bytes, as DARE 2.0 ciphertext.
+      description: |
+        ProseMirror JSON of at most 2,000,000 bytes, as DARE 2.0 ciphertext. Each version of a
+        memory's content has a new key, even if its text is the same.
       required: [cipher, key]
       properties:
         cipher: { type: string, format: byte }
@@ -954,7 +990,7 @@ components:
       required: [lovedOneId, title, body, mediaIds]
       properties:
         lovedOneId: { type: string, format: uuid }
-        title: { type: string }
+        title: { type: string, description: 1 to 120 characters. }
         body: { $ref: '#/components/schemas/EncryptedBody' }
         mediaIds:
           type: array
@@ -964,7 +1000,10 @@ components:
     MediaType: { type: string, enum: [photo, thumbnail, voice, video] }
     MediaDeclarations:
       type: array
-      description: In display order. A memory holds at most 50 recordings.
+      description: |
+        In display order. A memory holds at most 20 photos (`too_many_photos`), 10 videos
+        (`too_many_videos`), and 50 recordings of 900 seconds in total (`voice_too_long`).
+        A field error names its declaration, such as `media.0.key`.
       maxItems: 200
       items: { $ref: '#/components/schemas/MediaDeclaration' }
     MediaDeclaration:
@@ -975,11 +1014,22 @@ components:
         type: { $ref: '#/components/schemas/MediaType' }
         contentType:
           type: string
+          description: Must suit `type`.
           enum: [image/jpeg, audio/mp4, audio/webm, video/mp4, video/quicktime]
-        bytes: { type: integer, format: int64, minimum: 1, description: The plaintext size. }
+        bytes:
+          type: integer
+          format: int64
+          minimum: 1
+          description: |
+            The plaintext size, at most 30,000,000 for a photo, 2,000,000 for a thumbnail,
+            50,000,000 for a recording and 500,000,000 for a video (`media_too_large`).
         key: { type: string, format: byte, description: The 32-byte AES key. }
-        thumbnailOf: { type: string, format: uuid, description: Required for a thumbnail. }
-        durationSec: { type: integer, minimum: 0, maximum: 1000000 }
+        thumbnailOf:
+          type: string
+          format: uuid
+          description: Only and always for a thumbnail. It names a photo or video in the same list.
+        durationSec:
+          { type: integer, minimum: 0, maximum: 1000000, description: Required for a recording. }
         width: { type: integer, minimum: 1, maximum: 65535 }
         height: { type: integer, minimum: 1, maximum: 65535 }
         waveform: { $ref: '#/components/schemas/Waveform' }
@@ -1014,6 +1064,7 @@ components:
       properties:
         status: { $ref: '#/components/schemas/MemoryStatus' }
         uploads: { type: array, items: { $ref: '#/components/schemas/Upload' } }
+        revision: { type: string, description: Identifies the draft that `createMemory` stored. }
     RecipientLink:
       type: object
       required: [url, cardUrl, qrCode]

@@ -57,16 +57,22 @@ SET body_cipher = excluded.body_cipher, key_id = excluded.key_id, enc_key_wrappe
 -- name: GetMemoryBody :one
 SELECT * FROM memory_bodies WHERE memory_id = @memory_id;
 
+-- ListPendingSchedules returns each schedule once, however many memories share it.
 -- name: ListPendingSchedules :many
-SELECT id, local_date_time::timestamp AS local_date_time, time_zone::text AS time_zone,
-    deliver_at::timestamptz AS deliver_at
+SELECT deliver_at::timestamptz AS deliver_at, local_date_time::timestamp AS local_date_time,
+    time_zone::text AS time_zone
 FROM memories
-WHERE status = 'scheduled' AND id > @after_id
-ORDER BY id
+WHERE status = 'scheduled' AND deliver_at >= @start_at::timestamptz AND deliver_at < @end_at::timestamptz
+GROUP BY memories.deliver_at, memories.local_date_time, memories.time_zone
+ORDER BY memories.deliver_at
 LIMIT @row_limit::integer;
 
--- MoveDeliveryInstant changes nothing if the memory was rescheduled or claimed after it was read.
+-- MoveDeliveryInstant skips a memory that was rescheduled or claimed after the schedule was read.
+-- It locks in id order, as account deletion does.
 -- name: MoveDeliveryInstant :exec
-UPDATE memories SET deliver_at = @deliver_at::timestamptz
-WHERE id = @id AND status = 'scheduled' AND local_date_time = @local_date_time::timestamp
-    AND time_zone = @time_zone::text;
+UPDATE memories SET deliver_at = @deliver_at::timestamptz WHERE id IN (
+    SELECT outdated.id FROM memories AS outdated
+    WHERE outdated.status = 'scheduled' AND outdated.deliver_at = @stored_deliver_at::timestamptz
+        AND outdated.local_date_time = @local_date_time::timestamp AND outdated.time_zone = @time_zone::text
+    ORDER BY outdated.id FOR NO KEY UPDATE
+);

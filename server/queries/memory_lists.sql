@@ -31,6 +31,7 @@ FROM unnest(@statuses::text[]) AS listed (status), LATERAL (
 
 -- ListMemorySummaries returns the listed memories that have a schedule, in the order of ids.
 -- The subquery hides the length of ids from the planner, which otherwise plans every call again.
+-- No index serves IS NOT DISTINCT FROM, so the plan starts from ids and never scans the account.
 -- name: ListMemorySummaries :many
 SELECT sqlc.embed(memories), loved_ones.name AS loved_one_name,
     loved_ones.birthday_month, loved_ones.birthday_day, loved_ones.birthday_year,
@@ -45,7 +46,7 @@ LATERAL (
     FROM media_items WHERE media_items.memory_id = memories.id AND NOT is_staged
 ) AS media
 WHERE memories.id = ANY (ARRAY(SELECT unnest(@ids::uuid[])))
-    AND loved_ones.user_id = @user_id AND memories.deliver_at IS NOT NULL
+    AND memories.user_id IS NOT DISTINCT FROM @user_id::uuid AND memories.deliver_at IS NOT NULL
 ORDER BY array_position(@ids::uuid[], memories.id);
 
 -- name: GetMemoryCounts :one

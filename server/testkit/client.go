@@ -17,6 +17,8 @@ type Client struct {
 	T           testing.TB
 	BaseURL     string
 	AccessToken string
+	// checksContract compares each API response with openapi.yaml.
+	checksContract bool
 }
 
 // Response is a fully read HTTP response.
@@ -73,6 +75,9 @@ func (c *Client) Send(method, url string, header http.Header, body []byte) *Resp
 	defer response.Body.Close()
 	responseBody, err := io.ReadAll(response.Body)
 	require.NoError(c.T, err)
+	if c.checksContract {
+		requireResponseMatchesContract(c.T, response, responseBody)
+	}
 	return &Response{Status: response.StatusCode, Header: response.Header, Body: responseBody, t: c.T}
 }
 

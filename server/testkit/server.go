@@ -93,8 +93,12 @@ func NewServerOn(t testing.TB, databaseURL string, options ...Option) *Server {
 	return server
 }
 
-// NewClient returns a client without an access token.
-func (s *Server) NewClient() *Client { return &Client{T: s.T, BaseURL: s.URL} }
+// NewClient returns a client without an access token. In a test, it fails on a response that breaks
+// openapi.yaml; a benchmark skips that check, which would count toward its timings.
+func (s *Server) NewClient() *Client {
+	_, isTest := s.T.(*testing.T)
+	return &Client{T: s.T, BaseURL: s.URL, checksContract: isTest}
+}
 
 // GetLogs returns everything that the server has logged.
 func (s *Server) GetLogs() string { return s.logs.String() }

@@ -25,6 +25,9 @@ func (s *Service) Confirm(ctx context.Context, userID, memoryID uuid.UUID, reque
 	err = s.changeMemory(ctx, userID, memoryID, func(c change) error {
 		switch {
 		case c.memory.Status == db.MemoryStatusDraft, shouldReopen && isKept(c.memory):
+			if err := c.checkRevision(ctx, request.Revision, nil); err != nil {
+				return err
+			}
 			return s.scheduleMemory(ctx, c, slot)
 		case c.memory.Status == db.MemoryStatusCancelled:
 			return newStatusError(c.memory)

@@ -47,6 +47,7 @@ func (s *Service) Create(ctx context.Context, userID uuid.UUID, request api.Crea
 		if err := s.saveText(ctx, tx.Queries, request.ID, request.LovedOneID, text, now); err != nil {
 			return err
 		}
+		state.Revision = new(computeRevision(text.body.Cipher))
 		state.Uploads, err = upload.New(s.deps).Stage(ctx, tx.Queries, request.ID, request.Media, now)
 		return err
 	})

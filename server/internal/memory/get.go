@@ -33,11 +33,7 @@ func (s *Service) Get(ctx context.Context, userID, memoryID uuid.UUID) (api.Memo
 		return api.Memory{}, problem.NotFound("memory")
 	}
 	memory, now := rows[0].Memory, s.deps.Clock.Now()
-	summary, err := newSummary(rows[0], now)
-	if err != nil {
-		return api.Memory{}, err
-	}
-	detail := newDetail(summary)
+	detail := newDetail(newSummary(rows[0], now))
 	detail.WrittenAt = *memory.WrittenAt
 	if err := s.loadContent(ctx, &detail); err != nil {
 		return api.Memory{}, err
@@ -81,6 +77,7 @@ func (s *Service) loadContent(ctx context.Context, detail *api.Memory) error {
 	if detail.Body, err = content.DecryptBody(s.deps.Keyring, body); err != nil {
 		return err
 	}
+	detail.Revision = new(computeRevision(body.BodyCipher))
 	items, err := s.deps.Queries.ListMediaItems(ctx, detail.ID)
 	detail.PreviewURL = link.BuildPreviewURL(s.deps.PublicURL, s.deps.Signer, detail.ID, time.Now())
 	detail.ArchiveURL = link.BuildArchiveURL(detail.PreviewURL)

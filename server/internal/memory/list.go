@@ -57,9 +57,7 @@ func (s *Service) List(ctx context.Context, userID uuid.UUID, params api.ListMem
 	now := s.deps.Clock.Now()
 	page.Items = make([]api.MemorySummary, len(rows))
 	for index, row := range rows {
-		if page.Items[index], err = newSummary(row, now); err != nil {
-			return api.MemoryPage{}, err
-		}
+		page.Items[index] = newSummary(row, now)
 	}
 	return page, nil
 }
@@ -114,12 +112,9 @@ func parseCursor(cursor *string, isDescending bool) (key memoryKey, err error) {
 	return key, err
 }
 
-func newSummary(row db.ListMemorySummariesRow, now time.Time) (api.MemorySummary, error) {
+func newSummary(row db.ListMemorySummariesRow, now time.Time) api.MemorySummary {
 	memory, local := row.Memory, *row.Memory.LocalDateTime
-	zone, err := schedule.LoadZone(*memory.TimeZone)
-	if err != nil {
-		return api.MemorySummary{}, err
-	}
+	zone := schedule.LoadStoredZone(*memory.TimeZone)
 	return api.MemorySummary{
 		ID:                memory.ID,
 		Title:             memory.Title,
@@ -136,5 +131,5 @@ func newSummary(row db.ListMemorySummariesRow, now time.Time) (api.MemorySummary
 		VideoCount:        row.VideoCount,
 		VoiceDurationSec:  row.VoiceDurationSec,
 		ReplyCount:        row.ReplyCount,
-	}, nil
+	}
 }

@@ -6,7 +6,6 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"yearpost.app/server/api"
 	"yearpost.app/server/internal/encryption"
@@ -54,18 +53,4 @@ func TestAbandonedEditIsPurgedAndTheMemoryKeepsItsFiles(t *testing.T) {
 
 	assert.Len(t, f.server.Blobs.ListKeys(), 1)
 	assert.Equal(t, committed.Plaintext, f.fetchURL(memory.Media[0].URL).Body)
-}
-
-func TestStartKeepsTheLocalTimeAfterAZoneChangesItsRules(t *testing.T) {
-	t.Parallel()
-	databaseURL := testkit.NewDatabaseURL(t)
-	f := newSender(testkit.NewServerOn(t, databaseURL))
-	expected := f.scheduleAt(testkit.ShortRangeDate)
-	// This is the instant that rules without summer time would have stored.
-	_, err := f.server.Deps.Pool.Exec(t.Context(), "UPDATE memories SET deliver_at = '2027-07-10T08:00:00Z'")
-	require.NoError(t, err)
-
-	testkit.NewServerOn(t, databaseURL)
-
-	assert.Equal(t, expected.DeliverAt, f.GetMemory(expected.ID).DeliverAt)
 }

@@ -37,6 +37,9 @@ func (s *Service) Update(ctx context.Context, userID, memoryID uuid.UUID, reques
 		if err := c.checkEditable(); err != nil {
 			return err
 		}
+		if err := c.checkRevision(ctx, request.Revision, request.Content); err != nil {
+			return err
+		}
 		if request.LocalDateTime != nil {
 			if err := c.reschedule(ctx, *request.LocalDateTime, request.TimeZone); err != nil {
 				return err
@@ -80,7 +83,7 @@ func (c change) reschedule(ctx context.Context, localDateTime string, timeZone *
 	if err != nil {
 		return err
 	}
-	if isUnchanged := slot.DeliverAt.Equal(*c.memory.DeliverAt) && *timeZone == *c.memory.TimeZone; isUnchanged {
+	if isUnchanged := slot.DeliverAt.Equal(*c.memory.DeliverAt) && slot.Zone.String() == *c.memory.TimeZone; isUnchanged {
 		return nil
 	}
 	dateRange, err := slot.GetRange(c.now)
