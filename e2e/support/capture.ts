@@ -1,34 +1,64 @@
 import path from 'node:path';
 
-import type { Page } from '@playwright/test';
+import { expect, type Page, type ViewportSize } from '@playwright/test';
 
+import { findAppViolations, findWebPageViolations } from './audit';
+import { scaleText, setFontScale } from './fontScale';
 import { SCREENSHOT_DIRECTORY } from './paths';
 
+interface Variant {
+  name: string;
+  viewport: ViewportSize;
+  colorScheme?: 'dark';
+  fontScale?: number;
+}
+
 const PHONE = { width: 390, height: 844 };
-const VARIANTS = [
-  { name: 'dark', colorScheme: 'dark', viewport: PHONE },
-  { name: 'narrow', colorScheme: 'light', viewport: { width: 320, height: 640 } },
-  { name: 'light', colorScheme: 'light', viewport: PHONE },
-] as const;
-const DESKTOP = {
-  name: 'desktop',
-  colorScheme: 'light',
-  viewport: { width: 1280, height: 860 },
-} as const;
+// The last variant stays in effect for the rest of the test.
+const COMMON_VARIANTS: Variant[] = [
+  { name: 'dark', viewport: PHONE, colorScheme: 'dark' },
+  { name: 'narrow', viewport: { width: 320, height: 640 } },
+  { name: 'light', viewport: PHONE },
+];
+const LARGE_TEXT: Variant = {
+  name: 'large-text',
+  viewport: { width: 375, height: 812 },
+  fontScale: 1.5,
+};
+const DESKTOP: Variant = { name: 'desktop', viewport: { width: 1280, height: 860 } };
 const LAYOUT_DELAY_MS = 350;
 
+/** Returns a function that undoes the variant's text scaling. */
+async function applyVariant(page: Page, variant: Variant): Promise<() => Promise<void>> {
+  const { viewport, colorScheme = 'light', fontScale } = variant;
+  if (fontScale) await setFontScale(page, fontScale);
+  await page.emulateMedia({ colorScheme });
+  await page.setViewportSize(viewport);
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  if (!fontScale) return async () => undefined;
+
+  const restoreText = await scaleText(page, fontScale);
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  return async () => {
+    await restoreText();
+    await setFontScale(page, 1);
+  };
+}
+
 /**
- * Saves the page as screenshots/<variant>/<name>.png in dark, at 320 pt and in light.
- * `isWebPage` adds the desktop size and captures the whole length of the page.
+ * Saves the page as screenshots/<variant>/<name>.png at 1.5 times the font size, in dark, at 320 pt
+ * and in light, and fails the test if the audit of a variant finds a violation.
+ * `isWebPage` replaces the large text with the desktop size and captures the whole length.
  */
 export async function capture(page: Page, name: string, { isWebPage = false } = {}) {
-  for (const variant of isWebPage ? [DESKTOP, ...VARIANTS] : VARIANTS) {
-    await page.emulateMedia({ colorScheme: variant.colorScheme });
-    await page.setViewportSize(variant.viewport);
-    await page.waitForTimeout(LAYOUT_DELAY_MS);
+  const findViolations = isWebPage ? findWebPageViolations : findAppViolations;
+  for (const variant of [isWebPage ? DESKTOP : LARGE_TEXT, ...COMMON_VARIANTS]) {
+    const restoreText = await applyVariant(page, variant);
     await page.screenshot({
       path: path.join(SCREENSHOT_DIRECTORY, variant.name, `${name}.png`),
       fullPage: isWebPage,
     });
+    expect.soft(await findViolations(page), `audit of ${variant.name}/${name}`).toEqual([]);
+    await restoreText();
   }
 }

@@ -5,6 +5,7 @@ import { createRoot } from 'react-dom/client';
 
 import { DevApp } from '../DevApp';
 import { sandboxBilling } from '../SandboxSheet';
+import { trackFontScale } from './fontScale';
 import { createPreviewServices } from './services';
 
 declare global {
@@ -20,4 +21,5 @@ const services = createPreviewServices({ apiUrl, billing: sandboxBilling });
 // A phone has its fonts from the start. A browser would load each on first use, and not offline.
 await Promise.allSettled(Array.from(document.fonts, (font) => font.load()));
 
+trackFontScale();
 createRoot(document.getElementById('root')!).render(<DevApp services={services} />);
