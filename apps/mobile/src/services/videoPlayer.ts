@@ -7,7 +7,6 @@ export interface VideoPlayerProps {
   mode: 'player' | 'still';
   accessibilityLabel: string;
   style?: StyleProp<ViewStyle>;
-  onLoad?(): void;
   onError?(): void;
 }
 

@@ -8,7 +8,6 @@ export function HtmlVideoPlayer({
   mode,
   accessibilityLabel,
   style,
-  onLoad,
   onError,
 }: VideoPlayerProps): ReactElement {
   const isPlayer = mode === 'player';
@@ -22,7 +21,7 @@ export function HtmlVideoPlayer({
         muted={!isPlayer}
         playsInline
         // A browser reports a codec that it lacks as a picture of size 0, not as an error.
-        onLoadedData={({ currentTarget }) => (currentTarget.videoWidth > 0 ? onLoad : onError)?.()}
+        onLoadedData={({ currentTarget }) => currentTarget.videoWidth === 0 && onError?.()}
         onError={() => onError?.()}
         style={{
           position: 'absolute',

@@ -16,3 +16,18 @@ test.each([
 
   expect(screen.getByLabelText('Video').props).toMatchObject(expected);
 });
+
+describe('a still', () => {
+  function renderStill() {
+    render(<NativeVideoPlayer uri="file:///a.mp4" mode="still" accessibilityLabel="Video" />);
+    return screen.getByLabelText('Video').props;
+  }
+
+  test('leaves the audio session to the recorder', () => {
+    expect(renderStill().disableAudioSessionManagement).toBe(true);
+  });
+
+  test('buffers less than a second', () => {
+    expect(renderStill().source.bufferConfig.maxBufferMs).toBeLessThan(1_000);
+  });
+});
