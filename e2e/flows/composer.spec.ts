@@ -22,14 +22,18 @@ test.beforeEach(async ({ page, account }) => {
   await writeMemory(page);
 });
 
-test('a draft with 20 photos refuses one more with a limit message', async ({ page }) => {
-  await addPhotos(page, 20);
+test(
+  'a draft with 20 photos refuses one more with a limit message',
+  { tag: '@acceptance' },
+  async ({ page }) => {
+    await addPhotos(page, 20);
 
-  await getButton(page, 'Add photos').click();
+    await getButton(page, 'Add photos').click();
 
-  await expect(page.getByText('A memory can hold up to 20 photos.')).toBeVisible();
-  await expect(page.getByText('20 of 20')).toBeVisible();
-});
+    await expect(page.getByText('A memory can hold up to 20 photos.')).toBeVisible();
+    await expect(page.getByText('20 of 20')).toBeVisible();
+  },
+);
 
 test('a pick that overshoots keeps the photos that fit and says so', async ({ page }) => {
   await pickPhotos(page, listDemoPhotos(22));
@@ -38,16 +42,20 @@ test('a pick that overshoots keeps the photos that fit and says so', async ({ pa
   await expect(page.getByText('20 of 20', { exact: true })).toBeVisible();
 });
 
-test('with 14:50 of voice, a further recording stops at 15:00', async ({ page }) => {
-  await recordVoice(page, 890);
-  await expect(page.getByText('14:50 of 15:00')).toBeVisible();
+test(
+  'with 14:50 of voice, a further recording stops at 15:00',
+  { tag: '@acceptance' },
+  async ({ page }) => {
+    await recordVoice(page, 890);
+    await expect(page.getByText('14:50 of 15:00')).toBeVisible();
 
-  const setElapsedSec = await startRecording(page);
-  await setElapsedSec(25);
+    const setElapsedSec = await startRecording(page);
+    await setElapsedSec(25);
 
-  await expect(page.getByRole('timer')).toBeHidden();
-  await expect(page.getByText('15:00 of 15:00')).toBeVisible();
-});
+    await expect(page.getByRole('timer')).toBeHidden();
+    await expect(page.getByText('15:00 of 15:00')).toBeVisible();
+  },
+);
 
 test('voice and video are delivered and play', async ({ page, server }) => {
   await addVideo(page);
@@ -90,6 +98,16 @@ test('a text of 100,000 characters is scheduled whole', async ({ page, account }
   const [memory] = await listScheduledMemories(account);
 
   expect(memory?.body).toMatchObject({ content: [{ content: [{ text }] }] });
+});
+
+test('a photo that is added below a long text scrolls into view', async ({ page }) => {
+  await getBodyField(page).fill('A long letter. '.repeat(300));
+  await getButton(page, 'Finish writing').click();
+  await getTitleField(page).scrollIntoViewIfNeeded();
+
+  await addPhotos(page, 1);
+
+  await expect(getButton(page, 'Photo 1 of 1')).toBeInViewport();
 });
 
 test('a dragged photo moves to where it is dropped', async ({ page }) => {

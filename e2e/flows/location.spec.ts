@@ -64,21 +64,22 @@ function expectCleanJpeg(bytes: Uint8Array) {
   expect(traces.filter((trace) => containsBytes(bytes, trace))).toEqual([]);
 }
 
-test('a photo with GPS data has none when it is downloaded from the open page', async ({
-  page,
-  server,
-}) => {
-  await addPhotoWithLocation(page);
+test(
+  'a photo with GPS data has none when it is downloaded from the open page',
+  { tag: '@acceptance' },
+  async ({ page, server }) => {
+    await addPhotoWithLocation(page);
 
-  await deliverAndOpen(page, server);
+    await deliverAndOpen(page, server);
 
-  const downloads = [
-    await fetchAttribute(page, page.locator('a[data-download-url]'), 'data-download-url'),
-    // The archive stores media uncompressed, so a scan of its bytes covers the photo.
-    await fetchAttribute(page, page.getByRole('link', { name: /^Download all/ }), 'href'),
-  ];
-  downloads.forEach(expectCleanJpeg);
-});
+    const downloads = [
+      await fetchAttribute(page, page.locator('a[data-download-url]'), 'data-download-url'),
+      // The archive stores media uncompressed, so a scan of its bytes covers the photo.
+      await fetchAttribute(page, page.getByRole('link', { name: /^Download all/ }), 'href'),
+    ];
+    downloads.forEach(expectCleanJpeg);
+  },
+);
 
 test('the thumbnail of a photo with GPS data has none', async ({ page, account }) => {
   await addPhotoWithLocation(page);

@@ -35,23 +35,24 @@ test.beforeEach(async ({ page, account }) => {
   await writeMemory(page);
 });
 
-test('a date 5 years ahead without a long credit opens the Store and stays a draft', async ({
-  page,
-  account,
-}) => {
-  await addPhotos(page, 1);
-  const chunkUrls = recordChunkUrls(page);
+test(
+  'a date 5 years ahead without a long credit opens the Store and stays a draft',
+  { tag: '@acceptance' },
+  async ({ page, account }) => {
+    await addPhotos(page, 1);
+    const chunkUrls = recordChunkUrls(page);
 
-  await chooseDate(page, 'In 5 years');
-  await getButton(page, 'Continue to the Store').click();
+    await chooseDate(page, 'In 5 years');
+    await getButton(page, 'Continue to the Store').click();
 
-  await expect(page.getByRole('radio', { name: /^Single memory/ })).toBeVisible();
-  expect(chunkUrls).toEqual([]);
-  expect(await listScheduledMemories(account)).toEqual([]);
-  await page.reload();
-  await openDraft(page);
-  await expect(getTitleField(page)).toHaveValue('A year from now');
-});
+    await expect(page.getByRole('radio', { name: /^Single memory/ })).toBeVisible();
+    expect(chunkUrls).toEqual([]);
+    expect(await listScheduledMemories(account)).toEqual([]);
+    await page.reload();
+    await openDraft(page);
+    await expect(getTitleField(page)).toHaveValue('A year from now');
+  },
+);
 
 test('after a purchase the sender is back at the same draft and date', async ({
   page,

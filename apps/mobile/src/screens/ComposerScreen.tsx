@@ -4,7 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorText } from '../api/errorText';
-import { EmptyState, ErrorState, Header, Screen, Skeleton } from '../components';
+import { Button, EmptyState, ErrorState, Header, Screen, Skeleton } from '../components';
 import { Composer } from '../features/composer/Composer';
 import { useOpenDraft } from '../features/composer/useOpenDraft';
 import { useDraftField } from '../features/drafts/useDraftStore';
@@ -45,7 +45,9 @@ export function ComposerScreen({ navigation, route }: ScreenProps<'Composer'>): 
           icon="document-outline"
           title={t('drafts:missing.title')}
           message={t('drafts:missing.message')}
-        />
+        >
+          <Button variant="tonal" label={t('drafts:missing.action')} onPress={navigation.goBack} />
+        </EmptyState>
       )}
     </Screen>
   );

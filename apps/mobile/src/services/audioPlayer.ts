@@ -16,6 +16,8 @@ export interface Playback {
 export interface AudioPlayer {
   /** Rejects, without `onEnd`, when `uri` cannot be loaded. */
   play(uri: string, listener: PlaybackListener): Promise<Playback>;
+  /** Ends the current playback, if there is one. */
+  stop(): Promise<void>;
 }
 
 /** Builds an `AudioPlayer` from a function that starts one independent playback. */
@@ -52,5 +54,6 @@ export function createExclusivePlayer(startPlayback: AudioPlayer['play']): Audio
         stop,
       };
     },
+    stop: async () => stopLatest?.(),
   };
 }

@@ -20,5 +20,4 @@ export type { Services } from './services';
 export { ServicesProvider, useServices } from './ServicesProvider';
 export type { Share } from './share';
 export type { KeyValueStorage, SecureStorage } from './storage';
-export { useFileUri } from './useFileUri';
 export type { VideoPlayer, VideoPlayerProps } from './videoPlayer';

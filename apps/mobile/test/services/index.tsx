@@ -37,6 +37,7 @@ export function createMemoryServices(overrides: Partial<Services> = {}): MemoryS
         seek: async (positionMs: number) => listener.onProgress(positionMs),
         stop: async () => listener.onEnd(),
       })),
+      stop: jest.fn(async () => undefined),
     },
     billing: createFakeBilling(),
     chunkTransport: { createBody: (bytes) => bytes },

@@ -22,6 +22,7 @@ import { SaveFailureNotice, SaveIndicator } from './SaveStatus';
 import { ServerStateNotice } from './ServerStateNotice';
 import { getTitleError, TitleField } from './TitleField';
 import { useCaretScrolling } from './useCaretScrolling';
+import { useImportScrolling } from './useImportScrolling';
 import { useMediaCapture } from './useMediaCapture';
 
 interface ComposerProps {
@@ -47,6 +48,7 @@ export function Composer({ draftId, occasion }: ComposerProps): ReactElement {
   const titleRef = useRef<TextInput>(null);
   const editorRef = useRef<EditorHandle>(null);
   const { scrollProps, onEditorLayout, setCaretBottom } = useCaretScrolling(scrollRef);
+  const onMediaLayout = useImportScrolling(scrollRef, capture.importProgress);
   const [editorState] = useState(() =>
     createStore<EditorState>(() => ({ isFocused: false, activeFormats: [] })),
   );
@@ -150,7 +152,11 @@ export function Composer({ draftId, occasion }: ComposerProps): ReactElement {
           />
         </View>
         {hasMedia || capture.importProgress ? (
-          <View onTouchStart={blurEditor} style={[styles.group, styles.media]}>
+          <View
+            onLayout={onMediaLayout}
+            onTouchStart={blurEditor}
+            style={[styles.group, styles.media]}
+          >
             <MediaSections draftId={draftId} capture={capture} />
           </View>
         ) : (

@@ -6,17 +6,29 @@ import { Hint, IconButton, SectionLabel, showToast } from '../../components';
 import { formatDuration } from '../../i18n/format';
 import { removeMedia } from '../../media';
 import { useServices } from '../../services';
-import { isLocalMedia, sumVoiceDurationSec, type DraftMedia } from '../drafts/draft';
+import { isLocalMedia, omitMedia, sumVoiceDurationSec, type DraftMedia } from '../drafts/draft';
 import { useDraftStore } from '../drafts/useDraftStore';
 import { VoicePlayer } from '../playback';
 import { insertAt, moveMedia } from './draftMedia';
 import { MAX_MEDIA_COUNTS, MAX_VOICE_DURATION_SEC } from './limits';
+import { MissingMediaNotice } from './MissingMediaNotice';
 import { PhotoGrid } from './PhotoGrid';
 import { AddTile, gridStyles, ImportingTile } from './tiles';
 import type { MediaCapture } from './useMediaCapture';
 import type { ImportProgress } from './useMediaImport';
 import { useMediaSources } from './useMediaSources';
 import { VideoGrid } from './VideoGrid';
+
+function ImportHint({ importedCount, totalCount }: ImportProgress): ReactElement {
+  const { t } = useTranslation('composer');
+  if (totalCount === undefined) {
+    return <Hint icon="hourglass-outline" message={t('media.picking')} />;
+  }
+  const position = Math.min(importedCount + 1, totalCount);
+  return (
+    <Hint icon="shield-outline" message={t('media.importing', { position, total: totalCount })} />
+  );
+}
 
 interface GridSectionProps {
   kind: 'photo' | 'video';
@@ -43,13 +55,7 @@ function GridSection(props: GridSectionProps): ReactElement | null {
       {renderGrid(progress ? <ImportingTile /> : addTile)}
       <View style={gridStyles.hints}>
         {progress ? (
-          <Hint
-            icon="shield-outline"
-            message={t('media.importing', {
-              position: Math.min(progress.importedCount + 1, progress.totalCount),
-              total: progress.totalCount,
-            })}
-          />
+          <ImportHint {...progress} />
         ) : (
           <Hint
             icon="shield-checkmark-outline"
@@ -65,7 +71,7 @@ function GridSection(props: GridSectionProps): ReactElement | null {
 
 interface MediaSectionsProps {
   draftId: string;
-  capture: Pick<MediaCapture, 'importProgress' | 'isRecording' | 'addPhotos' | 'addVideo'>;
+  capture: Pick<MediaCapture, 'importProgress' | 'addPhotos' | 'addVideo'>;
 }
 
 /** The draft's photos, recordings and videos. It subscribes to no text field. */
@@ -84,7 +90,7 @@ export function MediaSections({ draftId, capture }: MediaSectionsProps): ReactEl
 
   function removeWithUndo(item: DraftMedia): void {
     const index = sources.findIndex(({ media }) => media.id === item.id);
-    updateMedia((media) => media.filter(({ id }) => id !== item.id));
+    store.update(draftId, (draft) => omitMedia(draft, [item.id]));
     showToast({
       message: t(`${item.type}.removed`),
       action: {
@@ -98,6 +104,7 @@ export function MediaSections({ draftId, capture }: MediaSectionsProps): ReactEl
 
   return (
     <>
+      <MissingMediaNotice draftId={draftId} sources={sources} />
       <GridSection
         kind="photo"
         count={photos.length}
@@ -124,8 +131,7 @@ export function MediaSections({ draftId, capture }: MediaSectionsProps): ReactEl
           />
           {recordings.map(({ media, uri }, index) => (
             <VoicePlayer
-              // A new key stops the playback, which the microphone would otherwise record.
-              key={`${media.id}:${capture.isRecording}`}
+              key={media.id}
               uri={uri}
               durationSec={media.durationSec ?? 0}
               waveform={media.waveform}

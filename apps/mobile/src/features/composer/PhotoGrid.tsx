@@ -55,10 +55,11 @@ export function PhotoGrid({ photos, children, onMove, onRemove }: PhotoGridProps
       onLayout={({ nativeEvent }) => setCellSize(nativeEvent.layout.width / COLUMN_COUNT)}
       style={gridStyles.grid}
     >
-      {photos.map(({ media, uri, thumbnailUri }, index) => (
+      {photos.map(({ media, uri, thumbnailUri, isMissing }, index) => (
         <PhotoTile
           key={media.id}
           uri={thumbnailUri ?? uri}
+          isMissing={isMissing}
           index={index}
           total={photos.length}
           displacement={getDisplacement(index, drag, cellSize)}
@@ -81,6 +82,12 @@ export function PhotoGrid({ photos, children, onMove, onRemove }: PhotoGridProps
           visible
           title={t('photo.moveTitle', { position: menuIndex + 1 })}
           actions={[
+            {
+              label: t('photo.moveFirst'),
+              icon: 'play-skip-back-outline',
+              disabled: menuIndex === 0,
+              onPress: () => movePhoto(menuIndex, 0),
+            },
             {
               label: t('photo.moveEarlier'),
               icon: 'arrow-back',

@@ -7,13 +7,14 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import { Icon, Touchable } from '../../components';
 import { useTheme } from '../../theme';
 import type { Offset } from './photoOrder';
-import { gridStyles, RemoveTileButton } from './tiles';
+import { gridStyles, MissingFileCover, RemoveTileButton } from './tiles';
 
 const DRAG_DELAY_MS = 300;
 const LIFTED_SCALE = 1.08;
 
 interface PhotoTileProps {
   uri: string | undefined;
+  isMissing: boolean;
   index: number;
   total: number;
   /** How far the tile makes way for a dragged one, in points. */
@@ -83,6 +84,7 @@ export function PhotoTile(props: PhotoTileProps): ReactElement {
             <Image accessibilityIgnoresInvertColors source={{ uri }} style={styles.image} />
           )}
         </Touchable>
+        {props.isMissing && <MissingFileCover />}
         <RemoveTileButton
           label={t('photo.remove', { position: index + 1 })}
           onPress={props.onRemove}

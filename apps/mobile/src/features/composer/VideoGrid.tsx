@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import type { DraftMedia } from '../drafts/draft';
 import { VideoTile, VideoViewer } from '../playback';
-import { gridStyles, RemoveTileButton } from './tiles';
+import { gridStyles, MissingFileCover, RemoveTileButton } from './tiles';
 import type { MediaSource } from './useMediaSources';
 
 interface VideoGridProps {
@@ -20,7 +20,7 @@ export function VideoGrid({ videos, children, onRemove }: VideoGridProps): React
 
   return (
     <View style={gridStyles.grid}>
-      {videos.map(({ media, uri, thumbnailUri }, index) => (
+      {videos.map(({ media, uri, thumbnailUri, isMissing }, index) => (
         <View key={media.id} style={gridStyles.wideCell}>
           <VideoTile
             label={t('video.open', { position: index + 1 })}
@@ -30,6 +30,7 @@ export function VideoGrid({ videos, children, onRemove }: VideoGridProps): React
             onPress={() => setPlayedUri(uri ?? null)}
             style={gridStyles.tile}
           />
+          {isMissing && <MissingFileCover />}
           <RemoveTileButton
             label={t('video.remove', { position: index + 1 })}
             onPress={() => onRemove(media)}

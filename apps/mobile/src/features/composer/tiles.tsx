@@ -1,9 +1,10 @@
 import { mediaColors, MIN_TOUCH_TARGET, radii, spacing } from '@yearpost/theme';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Icon, Touchable } from '../../components';
-import { useTheme } from '../../theme';
+import { useTheme, useToneColors } from '../../theme';
 
 export const COLUMN_COUNT = 4;
 
@@ -40,6 +41,22 @@ export function ImportingTile(): ReactElement {
   );
 }
 
+/** Covers the tile of an item whose file is gone. */
+export function MissingFileCover(): ReactElement {
+  const { t } = useTranslation('composer');
+  const { background } = useToneColors('danger');
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('media.missing')}
+      style={[gridStyles.tile, styles.cover, { backgroundColor: background }]}
+    >
+      <Icon name="alert-circle-outline" size={24} color="danger" />
+    </View>
+  );
+}
+
 /** Sits in a cell's corner. Its touch target extends outwards, to leave the tile's center free. */
 export function RemoveTileButton({ label, onPress }: TileButtonProps): ReactElement {
   return (
@@ -68,6 +85,7 @@ export const gridStyles = StyleSheet.create({
 
 const styles = StyleSheet.create({
   add: { borderWidth: 1, borderStyle: 'dashed' },
+  cover: { position: 'absolute', inset: spacing.xs },
   remove: {
     position: 'absolute',
     top: -spacing.sm,

@@ -79,6 +79,29 @@ describe('photos', () => {
     await waitFor(() => expect(services.files.stored.size).toBe(0));
   });
 
+  test('a second tap opens no second picker while the first prepares its files', async () => {
+    const { services } = await renderComposer();
+    jest.mocked(services.mediaPicker.pick).mockReturnValue(new Promise(() => undefined));
+    await pressButton('Add photos');
+
+    await pressButton('Add photos');
+
+    expect(services.mediaPicker.pick).toHaveBeenCalledTimes(1);
+    expect(screen.getByText('Getting your files ready…')).toBeVisible();
+  });
+
+  test('a photo whose file is gone is marked and can be removed', async () => {
+    const { services, getDraft } = await renderWithPhotos(1);
+    services.files.stored.clear();
+    await pickPhotos(services, createPickedPhotos(services, 1));
+    await screen.findByRole('img', { name: 'Missing file' });
+    const expected = getDraft().media.slice(1);
+
+    await pressButton('Remove it from the draft');
+
+    expect(getDraft().media).toEqual(expected);
+  });
+
   test('a screen reader can move a photo', async () => {
     const { getDraft } = await renderWithPhotos(3);
     const [first, second, third] = getDraft().media;
@@ -115,6 +138,14 @@ describe('voice', () => {
     await recordFor(services, 5_000);
 
     expect(screen.getByText('1:05 of 15:00 in this memory')).toBeVisible();
+  });
+
+  test('a recording stops the playback that the microphone would pick up', async () => {
+    const { services } = await renderComposer();
+
+    await recordFor(services, 1_000);
+
+    expect(services.audioPlayer.stop).toHaveBeenCalled();
   });
 
   test('an interrupted recording is kept', async () => {

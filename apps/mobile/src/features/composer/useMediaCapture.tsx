@@ -12,7 +12,6 @@ import { useVoiceRecording } from './useVoiceRecording';
 
 export interface MediaCapture {
   importProgress: ImportProgress | undefined;
-  isRecording: boolean;
   addPhotos(): void;
   takePhoto(): void;
   addVideo(): void;
@@ -98,7 +97,6 @@ export function useMediaCapture(draftId: string): MediaCapture {
 
   return {
     importProgress: mediaImport.progress,
-    isRecording: voice.meter !== undefined,
     addPhotos: () => runWithCapacity('photo', () => openPicker('photo', 'library')),
     takePhoto: () => runWithCapacity('photo', () => openCamera('photo')),
     addVideo: () => runWithCapacity('video', () => setIsVideoSheetOpen(true)),

@@ -2,8 +2,8 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../components';
-import { importPicked } from '../../media';
-import { useServices, type PickRequest } from '../../services';
+import { importPicked, type ImportOutcome } from '../../media';
+import { useServices, type PickedFile, type PickRequest } from '../../services';
 import { filterMedia } from '../drafts/draft';
 import { useDraftStore } from '../drafts/useDraftStore';
 import { appendMedia } from './draftMedia';
@@ -13,7 +13,8 @@ import { describeImportOutcome, type MediaProblem } from './mediaProblems';
 export interface ImportProgress {
   kind: PickRequest['kind'];
   importedCount: number;
-  totalCount: number;
+  /** Undefined until the picker has returned its files. */
+  totalCount: number | undefined;
 }
 
 interface MediaImport {
@@ -48,29 +49,34 @@ export function useMediaImport(draftId: string): MediaImport {
     return true;
   }
 
-  const pickAndImport: MediaImport['pickAndImport'] = async ({ kind, source }) => {
-    const files = await services.mediaPicker.pick({ kind, source, limit: getFreeCount(kind) });
-    if (files.length === 0) {
-      return undefined;
-    }
+  function importFiles(kind: PickRequest['kind'], files: PickedFile[]): Promise<ImportOutcome> {
     const limit = getFreeCount(kind);
     const totalCount = Math.min(files.length, limit);
     let importedCount = 0;
-    isBusy.current = true;
     setProgress({ kind, importedCount, totalCount });
+    return importPicked(services, {
+      kind,
+      files,
+      limit,
+      directory: store.getDirectory(draftId),
+      onImported: (media) => {
+        importedCount += 1;
+        setProgress({ kind, importedCount, totalCount });
+        return appendMedia(store, draftId, media);
+      },
+    });
+  }
+
+  const pickAndImport: MediaImport['pickAndImport'] = async ({ kind, source }) => {
+    if (isBusy.current) {
+      return undefined;
+    }
+    // After it closes, the picker copies or converts its files, which can take minutes for a video.
+    isBusy.current = true;
+    setProgress({ kind, importedCount: 0, totalCount: undefined });
     try {
-      const outcome = await importPicked(services, {
-        kind,
-        files,
-        limit,
-        directory: store.getDirectory(draftId),
-        onImported: (media) => {
-          importedCount += 1;
-          setProgress({ kind, importedCount, totalCount });
-          return appendMedia(store, draftId, media);
-        },
-      });
-      return describeImportOutcome(kind, outcome);
+      const files = await services.mediaPicker.pick({ kind, source, limit: getFreeCount(kind) });
+      return describeImportOutcome(kind, await importFiles(kind, files));
     } finally {
       isBusy.current = false;
       setProgress(undefined);

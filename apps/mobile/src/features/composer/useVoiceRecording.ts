@@ -66,6 +66,8 @@ export function useVoiceRecording(draftId: string): VoiceRecording {
       earlierDurationSec,
       levels: new Array<number>(METER_LEVEL_COUNT).fill(0),
     }));
+    // The microphone would record a playback.
+    services.audioPlayer.stop();
     recordingRef.current = startRecording(services, {
       directory: store.getDirectory(draftId),
       maxDurationSec: MAX_VOICE_DURATION_SEC - earlierDurationSec,
@@ -78,11 +80,7 @@ export function useVoiceRecording(draftId: string): VoiceRecording {
       setMeter(nextMeter);
       const { media, stopReason } = await recording.result;
       await appendMedia(store, draftId, media);
-      if (stopReason !== 'user') {
-        showToast({
-          message: t(stopReason === 'limit' ? 'voice.stoppedAtLimit' : 'voice.interrupted'),
-        });
-      }
+      showToast({ message: t(`voice.stopped.${stopReason}`) });
     } finally {
       recordingRef.current = undefined;
       setMeter(undefined);

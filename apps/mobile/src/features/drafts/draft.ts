@@ -63,6 +63,11 @@ export function filterMedia(media: DraftMedia[], kind: MediaKind): DraftMedia[] 
   return media.filter((item) => item.type === kind);
 }
 
+/** Returns the change that removes the items with `mediaIds` from `draft`. */
+export function omitMedia(draft: Draft, mediaIds: string[]): Pick<Draft, 'media'> {
+  return { media: draft.media.filter(({ id }) => !mediaIds.includes(id)) };
+}
+
 export function sumVoiceDurationSec(media: DraftMedia[]): number {
   return filterMedia(media, 'voice').reduce((total, item) => total + (item.durationSec ?? 0), 0);
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -13,8 +13,13 @@ interface VideoViewerProps {
 
 function VideoSurface({ uri }: { uri: string }): ReactElement {
   const { t } = useTranslation('playback');
-  const { VideoPlayer } = useServices();
+  const { audioPlayer, VideoPlayer } = useServices();
   const [hasFailed, setHasFailed] = useState(false);
+
+  useEffect(() => {
+    audioPlayer.stop();
+  }, [audioPlayer]);
+
   if (hasFailed) {
     return <ViewerError message={t('videoFailed')} onRetry={() => setHasFailed(false)} />;
   }

@@ -12,7 +12,7 @@ async function startPlaying(play: AudioPlayer['play']) {
   await renderWithProviders(
     <VoicePlayer uri="file:///a.m4a" durationSec={15} label="recording 1" />,
     {
-      services: { audioPlayer: { play } },
+      services: { audioPlayer: { play, stop: jest.fn() } },
     },
   );
   await act(async () => {

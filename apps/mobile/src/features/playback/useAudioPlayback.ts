@@ -1,4 +1,5 @@
-import { useEffect, useRef, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
 
 import { useServices, type Playback } from '../../services';
 
@@ -12,7 +13,7 @@ interface AudioPlayback {
   seek(positionMs: number): Promise<void>;
 }
 
-/** Controls the playback of one recording, and stops it on unmount. */
+/** Controls the playback of one recording, and stops it when its screen is covered or closed. */
 export function useAudioPlayback(uri: string | undefined): AudioPlayback {
   const { audioPlayer } = useServices();
   const [status, setStatus] = useState<PlaybackStatus>('idle');
@@ -20,11 +21,8 @@ export function useAudioPlayback(uri: string | undefined): AudioPlayback {
   /** Resolves to null when loading failed. */
   const playbackRef = useRef<Promise<Playback | null> | null>(null);
 
-  useEffect(
-    () => () => {
-      playbackRef.current?.then((playback) => playback?.stop());
-    },
-    [],
+  useFocusEffect(
+    useCallback(() => () => void playbackRef.current?.then((playback) => playback?.stop()), []),
   );
 
   function reset(nextStatus: PlaybackStatus): void {

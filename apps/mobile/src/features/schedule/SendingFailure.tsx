@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { getErrorText } from '../../api/errorText';
 import { isApiError, isTransientError } from '../../api/errors';
 import { Button, Text } from '../../components';
-import { detachDraft } from '../drafts/draft';
+import { detachDraft, omitMedia } from '../drafts/draft';
 import { useDraftStore } from '../drafts/useDraftStore';
 import { DraftScheduleSheet } from './DraftScheduleSheet';
 import { SendingStatus } from './SendingStatus';
@@ -26,7 +26,7 @@ interface SendingFailureProps {
 
 /** Explains a failed submission and offers the step that resolves it. */
 export function SendingFailure({ draftId, error, onRetry }: SendingFailureProps): ReactElement {
-  const { t } = useTranslation(['schedule', 'common']);
+  const { t } = useTranslation(['schedule', 'common', 'drafts']);
   const navigation = useNavigation();
   const store = useDraftStore();
   const isDateRefused = isApiError(error, 'date_too_soon', 'date_too_far');
@@ -54,9 +54,7 @@ export function SendingFailure({ draftId, error, onRetry }: SendingFailureProps)
   }, [error, onRetry]);
 
   function removeMissingMedia(mediaIds: string[]): void {
-    store.update(draftId, ({ media }) => ({
-      media: media.filter(({ id }) => !mediaIds.includes(id)),
-    }));
+    store.update(draftId, (draft) => omitMedia(draft, mediaIds));
     navigation.goBack();
   }
 
@@ -82,11 +80,12 @@ export function SendingFailure({ draftId, error, onRetry }: SendingFailureProps)
       };
     }
     if (error instanceof MissingMediaError) {
+      const count = error.mediaIds.length;
       return {
-        title: t('sending.missingTitle'),
-        message: t('sending.missingMessage', { count: error.mediaIds.length }),
+        title: t('sending.missingTitle', { count }),
+        message: t('drafts:missingMedia.message', { count }),
         action: {
-          label: t('sending.removeMissing'),
+          label: t('drafts:missingMedia.remove', { count }),
           onPress: () => removeMissingMedia(error.mediaIds),
         },
       };
@@ -95,7 +94,7 @@ export function SendingFailure({ draftId, error, onRetry }: SendingFailureProps)
       return {
         title: t('sending.closedTitle'),
         message: t('sending.closedMessage', { reason: getErrorText(error) }),
-        action: { label: t('sending.keepAsNew'), onPress: keepAsNewDraft },
+        action: { label: t('drafts:closed.keepAsNew'), onPress: keepAsNewDraft },
       };
     }
     return {

@@ -47,6 +47,8 @@ export const composer = {
   media: {
     hint: 'Add photos, your voice or a video.',
     locationRemoved: 'Location removed on this phone',
+    missing: 'Missing file',
+    picking: 'Getting your files ready…',
     importing: 'Removing location: {{position}} of {{total}}',
     stillImporting: 'One moment, your files are still being added.',
   },
@@ -58,8 +60,9 @@ export const composer = {
     open: 'Photo {{position}} of {{total}}',
     remove: 'Remove photo {{position}}',
     removed: 'Photo removed.',
-    reorderHint: 'Hold and drag a photo to move it.',
+    reorderHint: 'Touch and hold a photo to move it.',
     moveTitle: 'Move photo {{position}}',
+    moveFirst: 'Move to the start',
     moveEarlier: 'Move earlier',
     moveLater: 'Move later',
     limit: 'A memory can hold up to {{max}} photos. Remove one to add another.',
@@ -97,16 +100,19 @@ export const composer = {
     stop: 'Stop and keep',
     limit: 'A memory can hold up to 15 minutes of voice. Remove a recording to add another.',
     countLimit: 'A memory can hold up to {{max}} recordings. Remove one to add another.',
-    stoppedAtLimit: 'That’s the full 15:00. Your recording is saved.',
-    interrupted: 'The recording was interrupted. What you said so far is saved.',
+    stopped: {
+      user: 'Recording added.',
+      limit: 'That’s the full 15:00. Your recording is saved.',
+      interrupted: 'The recording was interrupted. What you said so far is saved.',
+    },
     failedTitle: 'That didn’t record',
     failedMessage: 'Check that no call or other app is using the microphone, then try again.',
   },
   failure: {
     unsupported:
-      'We couldn’t read it well enough to remove its location, so we left it out. Try a different one.',
+      'We leave out any file that we can’t read well enough to remove its location. Try a different one.',
     fragmented:
-      'It’s in a streaming format that we can’t remove the location from. Save a copy in your gallery app and add that.',
+      'We can’t remove the location from a video in a streaming format. Save a copy in your gallery app and add that.',
     too_large: 'A video can be up to 500 MB. Trim it in your gallery app and add it again.',
     storage_full: 'There’s no room left on this phone. Free up some space and try again.',
     storageTitle: 'Your phone is full',

@@ -41,6 +41,16 @@ test('a second playback stops the first, even while that is loading', async () =
   expect(first.sound.stopPlayer).toHaveBeenCalledTimes(1);
 });
 
+test('stopping the player ends its current playback', async () => {
+  const player = createNativeAudioPlayer();
+  const { listener, playback } = play(player);
+  await playback;
+
+  await player.stop();
+
+  expect(listener.onEnd).toHaveBeenCalledTimes(1);
+});
+
 test('a file that cannot be loaded rejects without ending', async () => {
   const sound = createSoundMock();
   sound.startPlayer.mockRejectedValue(new Error('MediaPlayer error'));
