@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Page } from '@playwright/test';
+
+import { createVault } from '../../apps/mobile/src/media/vault';
+import { nodeCipher } from '../../apps/mobile/test/services/nodeCipher';
 import { readDemoPhoto } from '../support/account';
 import {
   blockServer,
@@ -15,76 +19,88 @@ import {
 } from '../support/home';
 import { expect, signIn, test } from '../support/test';
 
-test('a memory is delivered by email after the plan has lapsed', async ({
-  page,
-  server,
-  account,
-}) => {
-  await account.buy('monthly');
-  await scheduleSampleMemory(account);
-  await server.setClock('2027-07-10T06:58:00Z');
-  expect((await account.getCredits()).entitlement.plan).toBe('none');
-  await signIn(page, account);
-  await openMemory(page);
+/** Decrypts the query cache that the preview has stored. It is empty before the first write. */
+async function readOfflineCache(page: Page) {
+  const readItem = (key: string) => page.evaluate((name) => localStorage.getItem(name), key);
+  const secureStorage = {
+    getItem: (key: string) => readItem(`secure:${key}`),
+    setItem: async () => undefined,
+    removeItem: async () => undefined,
+  };
+  const sealed = await readItem('storage:queryCache');
+  return sealed ? createVault({ cipher: nodeCipher, secureStorage }).open(sealed) : '';
+}
 
-  await server.setClock(IN_SIX_MONTHS.instant);
+test(
+  'a memory is delivered by email after the plan has lapsed',
+  { tag: '@acceptance' },
+  async ({ page, server, account }) => {
+    await account.buy('monthly');
+    await scheduleSampleMemory(account);
+    await server.setClock('2027-07-10T06:58:00Z');
+    expect((await account.getCredits()).entitlement.plan).toBe('none');
+    await signIn(page, account);
+    await openMemory(page);
 
-  await expect(page.getByText('Email sent')).toBeVisible();
-  expect(await server.listMessages('lise@example.com')).toHaveLength(1);
-  await pressButton(page, 'Back');
-  await selectTab(page, 'Delivered');
-  await expect(getMemoryRow(page)).toHaveAccessibleName(/Delivered/);
-});
+    await server.setClock(IN_SIX_MONTHS.instant);
 
-test('the sender sees a reply arrive live, and a second reply is refused', async ({
-  page,
-  context,
-  server,
-  account,
-}) => {
-  const memory = await scheduleSampleMemory(account);
-  await server.setClock(IN_SIX_MONTHS.instant);
-  await signIn(page, account);
-  await selectTab(page, 'Delivered');
-  await openMemory(page);
-  const link = await server.waitForLink('lise@example.com');
-  const [firstPage, secondPage] = [await context.newPage(), await context.newPage()];
-  await Promise.all([firstPage.goto(link), secondPage.goto(link)]);
+    await expect(page.getByText('Email sent')).toBeVisible();
+    expect(await server.listMessages('lise@example.com')).toHaveLength(1);
+    await pressButton(page, 'Back');
+    await selectTab(page, 'Delivered');
+    await expect(getMemoryRow(page)).toHaveAccessibleName(/Delivered/);
+  },
+);
 
-  await firstPage.getByRole('radio', { name: 'Love' }).check();
-  await firstPage.getByLabel('Your note').fill('Come for soup on Sunday.');
-  await firstPage.getByRole('button', { name: 'Send reply' }).click();
+test(
+  'the sender sees a reply arrive live, and a second reply is refused',
+  { tag: '@acceptance' },
+  async ({ page, context, server, account }) => {
+    const memory = await scheduleSampleMemory(account);
+    await server.setClock(IN_SIX_MONTHS.instant);
+    await signIn(page, account);
+    await selectTab(page, 'Delivered');
+    await openMemory(page);
+    const link = await server.waitForLink('lise@example.com');
+    const [firstPage, secondPage] = [await context.newPage(), await context.newPage()];
+    await Promise.all([firstPage.goto(link), secondPage.goto(link)]);
 
-  await expect(page.getByText('Come for soup on Sunday.')).toBeVisible();
-  await expect(page.getByText('❤️')).toBeVisible();
+    await firstPage.getByRole('radio', { name: 'Love' }).check();
+    await firstPage.getByLabel('Your note').fill('Come for soup on Sunday.');
+    await firstPage.getByRole('button', { name: 'Send reply' }).click();
 
-  await secondPage.getByLabel('Your note').fill('And bring bread.');
-  await secondPage.getByRole('button', { name: 'Send reply' }).click();
+    await expect(page.getByText('Come for soup on Sunday.')).toBeVisible();
+    await expect(page.getByText('❤️')).toBeVisible();
 
-  await expect(secondPage.getByRole('alert')).toContainText('only one reply');
-  expect((await account.getMemory(memory.id)).replies).toHaveLength(1);
-});
+    await secondPage.getByLabel('Your note').fill('And bring bread.');
+    await secondPage.getByRole('button', { name: 'Send reply' }).click();
 
-test('moving a memory 3 years ahead swaps its short credit for a long one', async ({
-  page,
-  account,
-}) => {
-  await account.buy('single');
-  await scheduleSampleMemory(account);
-  await signIn(page, account);
-  await expect(getCreditsBanner(page, 2, 1)).toBeVisible();
-  await openMemory(page);
+    await expect(secondPage.getByRole('alert')).toContainText('only one reply');
+    expect((await account.getMemory(memory.id)).replies).toHaveLength(1);
+  },
+);
 
-  await pressButton(page, 'Reschedule');
-  await page.getByRole('radio', { name: /^Pick a date/ }).click();
-  await page.getByLabel('Date', { exact: true }).fill('2030-01-10');
-  await expect(page.getByText(/short-range credit that it holds now comes back/)).toBeVisible();
-  await pressButton(page, 'Move to this date');
+test(
+  'moving a memory 3 years ahead swaps its short credit for a long one',
+  { tag: '@acceptance' },
+  async ({ page, account }) => {
+    await account.buy('single');
+    await scheduleSampleMemory(account);
+    await signIn(page, account);
+    await expect(getCreditsBanner(page, 2, 1)).toBeVisible();
+    await openMemory(page);
 
-  await expect(page.getByText('Holds a long-range credit')).toBeVisible();
-  await pressButton(page, 'Back');
-  await expect(getCreditsBanner(page, 3, 0)).toBeVisible();
-});
+    await pressButton(page, 'Reschedule');
+    await page.getByRole('radio', { name: /^Pick a date/ }).click();
+    await page.getByLabel('Date', { exact: true }).fill('2030-01-10');
+    await expect(page.getByText(/short-range credit that it holds now comes back/)).toBeVisible();
+    await pressButton(page, 'Move to this date');
+
+    await expect(page.getByText('Holds a long-range credit')).toBeVisible();
+    await pressButton(page, 'Back');
+    await expect(getCreditsBanner(page, 3, 0)).toBeVisible();
+  },
+);
 
 test('cancelling returns the credit and keeps the words as a draft', async ({ page, account }) => {
   await scheduleSampleMemory(account);
@@ -133,7 +149,7 @@ test('the lists show their last content after an offline restart', async ({
   await scheduleSampleMemory(account);
   await signIn(page, account);
   await expect
-    .poll(() => page.evaluate(() => Object.values(localStorage).join()))
+    .poll(() => readOfflineCache(page))
     .toMatch(new RegExp(`(?=.*${MEMORY_TITLE})(?=.*expiries)`));
 
   await blockServer(page, server);

@@ -42,8 +42,9 @@ function SignedOutCache({ persister, children }: CacheProps): ReactNode {
  * the stored tokens are read, and remounts `children` at each sign-in and sign-out.
  */
 export function ApiProvider({ children }: PropsWithChildren): ReactNode {
-  const { configuration, network, secureStorage, storage } = useServices();
-  const persister = useMemo(() => createPersister(storage), [storage]);
+  const services = useServices();
+  const { configuration, network, secureStorage } = services;
+  const persister = useMemo(() => createPersister(services), [services]);
   const session = useSession();
 
   useEffect(() => {

@@ -82,3 +82,13 @@ test('unsubscribing stops the reconnects', async () => {
 
   expect(FakeWebSocket.instances).toHaveLength(1);
 });
+
+test('a socket that opens after unsubscribing is closed', async () => {
+  await subscribe();
+  unsubscribe();
+  const close = jest.spyOn(FakeWebSocket.prototype, 'close');
+
+  FakeWebSocket.instances[0]?.onopen?.();
+
+  expect(close).toHaveBeenCalledTimes(1);
+});

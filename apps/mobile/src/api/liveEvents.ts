@@ -49,6 +49,11 @@ export function subscribeToLiveEvents({ onOpen, onEvent }: LiveEventHandlers): (
     }
     socket = new WebSocket(getServerUrl('/events').replace(/^http/, 'ws'), ['bearer', accessToken]);
     socket.onopen = () => {
+      // Android ignores `close` during the handshake, and the socket then opens anyway.
+      if (!isSubscribed) {
+        socket?.close();
+        return;
+      }
       failureCount = 0;
       onOpen();
     };

@@ -76,10 +76,6 @@ function useMemoryMutation<Variables extends MemoryPath>(
   });
 }
 
-export function useConfirmMemory(): Mutation<Memory, ConfirmMemoryInput> {
-  return useMemoryMutation(confirmMemory);
-}
-
 export function useUpdateMemory(): Mutation<Memory, UpdateMemoryInput> {
   return useMemoryMutation(updateMemory);
 }

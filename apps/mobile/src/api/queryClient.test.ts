@@ -5,13 +5,13 @@ import {
 } from '@tanstack/react-query-persist-client';
 
 import { buildCredits, buildMemory, buildMemorySummary } from '../../test/memoryFixtures';
-import { createMemoryStorage } from '../../test/services/devices';
-import type { KeyValueStorage } from '../services';
+import { createMemoryServices } from '../../test/services';
+import type { Services } from '../services';
 import { createPersister, createPersistOptions, createQueryClient } from './queryClient';
 import { queryKeys } from './queryKeys';
 
 const LIST_KEY = queryKeys.memoryList('scheduled');
-let storage: KeyValueStorage;
+let services: Services;
 let client: QueryClient;
 
 function buildList(pageCount: number) {
@@ -21,7 +21,7 @@ function buildList(pageCount: number) {
 
 /** Saves `client` for user-1, and returns a new client restored for `userId`. */
 async function restartAs(userId: string) {
-  const persister = createPersister(storage);
+  const persister = createPersister(services);
   const queryClient = createQueryClient();
   await persistQueryClientSave({
     ...createPersistOptions(persister, 'user-1'),
@@ -32,7 +32,7 @@ async function restartAs(userId: string) {
 }
 
 beforeEach(() => {
-  storage = createMemoryStorage();
+  services = createMemoryServices();
   client = createQueryClient();
 });
 
@@ -71,7 +71,31 @@ test('no body, signed address or link is written to disk', async () => {
   client.setQueryData(queryKeys.memory('memory-1'), buildMemory());
   client.setQueryData(queryKeys.recipientLink('memory-1'), { url: 'http://api.test/m/token' });
 
+  const restored = await restartAs('user-1');
+
+  expect(restored.getQueryCache().getAll()).toEqual([]);
+});
+
+test('a title on disk is not readable', async () => {
+  client.setQueryData(LIST_KEY, buildList(1));
+
   await restartAs('user-1');
 
-  expect(await storage.getItem('queryCache')).not.toMatch(/thinking of you|api\.test/);
+  const stored = (await services.storage.getItem('queryCache')) ?? '';
+  expect(stored).not.toBe('');
+  expect(stored + Buffer.from(stored, 'base64').toString()).not.toContain(
+    buildMemorySummary().title,
+  );
+});
+
+test('a cache that was encrypted under another device key is removed', async () => {
+  await restartAs('user-1');
+  const persister = createPersister({ ...createMemoryServices(), storage: services.storage });
+  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+
+  const restoration = persistQueryClientRestore({ persister, queryClient: client });
+
+  await expect(restoration).rejects.toBeDefined();
+  expect(await services.storage.getItem('queryCache')).toBeNull();
 });

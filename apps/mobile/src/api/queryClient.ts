@@ -6,7 +6,8 @@ import type {
   PersistQueryClientProviderProps,
 } from '@tanstack/react-query-persist-client';
 
-import type { KeyValueStorage } from '../services';
+import { createVault } from '../media/vault';
+import type { Services } from '../services';
 import { isTransientError } from './errors';
 import { queryKeys } from './queryKeys';
 
@@ -76,8 +77,17 @@ function serializeClient(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
 
-export function createPersister(storage: KeyValueStorage): Persister {
-  return createAsyncStoragePersister({ storage, key: 'queryCache', serialize: serializeClient });
+/** Encrypts the cache under the device key. The library removes a cache that cannot be decrypted. */
+export function createPersister(
+  services: Pick<Services, 'cipher' | 'secureStorage' | 'storage'>,
+): Persister {
+  const vault = createVault(services);
+  return createAsyncStoragePersister({
+    storage: services.storage,
+    key: 'queryCache',
+    serialize: (client) => vault.seal(serializeClient(client)),
+    deserialize: async (sealed) => JSON.parse(await vault.open(sealed)),
+  });
 }
 
 /** The buster names the account, so one account's cache is never restored for another. */

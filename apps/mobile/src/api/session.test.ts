@@ -123,3 +123,12 @@ test('damaged stored tokens count as signed out', async () => {
 
   expect(useSession.getState().status).toBe('signedOut');
 });
+
+test('a wrong password causes no refresh', async () => {
+  const api = installFakeApi({ 'POST /auth/login': createProblem(401, 'credentials_wrong') });
+
+  const signIn = callApi('post', '/auth/login', { body: { email: 'a@b.example', password: 'x' } });
+
+  await expect(signIn).rejects.toMatchObject({ code: 'credentials_wrong' });
+  expect(api.getRequests('POST /auth/refresh')).toEqual([]);
+});

@@ -30,7 +30,6 @@ export type ProblemCode = Schemas['ProblemCode'];
 export type Quote = Schemas['Quote'];
 export type RecipientLink = Schemas['RecipientLink'];
 export type Reply = Schemas['Reply'];
-export type RichTextNode = Schemas['RichTextNode'];
 export type ScheduleOption = Schemas['ScheduleOption'];
 export type ScheduleOptions = Schemas['ScheduleOptions'];
 export type Tokens = Schemas['Tokens'];
