@@ -25,6 +25,8 @@ type Email struct {
 	Eyebrow    string
 	Heading    string
 	Paragraphs []string
+	// Quote is an optional text by a user, set apart after Paragraphs.
+	Quote string
 	// Stamp is an optional date, drawn as a postage stamp in the HTML part only.
 	Stamp *Stamp
 	// Code is an optional one-time code, shown after Paragraphs.
@@ -68,6 +70,9 @@ func (e Email) Render(to string) (mail.Message, error) {
 func (e Email) renderText() string {
 	blocks := []string{ToSingleLine(e.Heading)}
 	blocks = append(blocks, e.Paragraphs...)
+	if e.Quote != "" {
+		blocks = append(blocks, "> "+strings.ReplaceAll(e.Quote, "\n", "\n> "))
+	}
 	if e.Code != "" {
 		blocks = append(blocks, e.Code)
 	}

@@ -47,10 +47,16 @@ func TestHTMLLoadsNothingRemote(t *testing.T) {
 func TestMarkupInUserTextIsEscaped(t *testing.T) {
 	const text = `<script>"x"</script>`
 
-	html := renderEmail(t, message.Email{Subject: text, Eyebrow: text, Heading: text, Paragraphs: []string{text}}).HTML
+	html := renderEmail(t, message.Email{Subject: text, Eyebrow: text, Heading: text, Quote: text, Paragraphs: []string{text}}).HTML
 
 	require.NotContains(t, html, "<script>")
 	require.Contains(t, html, "&lt;script&gt;&#34;x&#34;&lt;/script&gt;")
+}
+
+func TestEachLineOfAQuoteIsMarkedInPlainText(t *testing.T) {
+	actual := renderEmail(t, message.Email{Quote: "First.\nSecond."}).Text
+
+	require.Contains(t, actual, "> First.\n> Second.\n")
 }
 
 func TestSubjectIsOneLine(t *testing.T) {

@@ -38,6 +38,9 @@
         {{range .Paragraphs}}
           <p style="margin:0 0 16px;white-space:pre-line">{{.}}</p>
         {{end}}
+        {{with .Quote}}
+          <blockquote class="long" dir="auto" style="margin:0 0 24px;padding:16px 18px;border-radius:16px;background:#FDF0D5;color:#1D2433;font:italic 19px/1.45 Newsreader,Georgia,serif;white-space:pre-line">{{.}}</blockquote>
+        {{end}}
         {{with .Code}}
           <p class="short" style="margin:24px 0;padding:16px 0 16px 8px;border-radius:16px;background:#E3EAF7;color:#27406E;text-align:center;font-size:34px;font-weight:700;letter-spacing:8px">{{.}}</p>
         {{end}}
@@ -58,7 +61,7 @@
       </td>
     </tr>
     <tr>
-      <td class="muted" align="center" style="padding:18px;color:#5B6272;font-size:13px"><b>Yearpost</b> · Memories that arrive on their day</td>
+      <td class="muted" align="center" style="padding:18px;color:#5B6272;font-size:13px"><b>Yearpost</b> keeps letters, photos and recordings until the day their sender chose.</td>
     </tr>
   </table>
 </body>

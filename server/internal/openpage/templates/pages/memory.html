@@ -14,7 +14,7 @@
     <div class="notice warning">{{template "icon" "clock"}}<p><strong>This page stays open until {{.}}.</strong> After that the memory is erased, because the account it came from was closed. Download it to keep it for good.</p></div>
     {{- end}}
     <a class="button{{if .PurgeDate}} accent{{else}} outlined{{end}}" href="{{.Path}}/archive">{{template "icon" "download"}}Download all{{with .ArchiveSize}} · {{.}}{{end}}</a>
-    <p class="hint centered">A copy of your own that opens without Yearpost.{{if not (or .PurgeDate .IsPreview)}} This link has no expiry date.{{end}}</p>
+    <p class="hint centered">A ZIP file to keep. Unpack it and open “index.html”, even offline.{{if not (or .PurgeDate .IsPreview)}} This link has no expiry date.{{end}}</p>
   </div>
 </article>
 {{with .MoreMemories}}
