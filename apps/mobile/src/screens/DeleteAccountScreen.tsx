@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -34,6 +35,9 @@ export function DeleteAccountScreen(): ReactElement {
   const [sentCode, setSentCode] = useState<CodeSent>();
   const [isEnteringCode, setIsEnteringCode] = useState(false);
   const header = <Header title={t('deletion.title')} />;
+
+  // Android's back button and iOS's swipe return to the choices, as the header's button does.
+  usePreventRemove(isEnteringCode, () => setIsEnteringCode(false));
 
   /** Going back to change the choice does not need a second code. */
   async function openCodeStep(): Promise<void> {

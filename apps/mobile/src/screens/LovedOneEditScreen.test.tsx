@@ -194,3 +194,13 @@ it('explains that a loved one no longer exists', async () => {
 
   expect(await screen.findByText('This loved one has been removed')).toBeOnTheScreen();
 });
+
+it('asks before closing the birthday sheet with a half-typed date', async () => {
+  await renderForm();
+  await pressButton(/^Birthday/);
+  fireEvent.changeText(await screen.findByLabelText('Day'), '3');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});

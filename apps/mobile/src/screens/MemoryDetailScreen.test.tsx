@@ -86,6 +86,31 @@ test('a delayed email shows its reason and the next try', async () => {
   expect(screen.getByText(/The mailbox is full\.\s+Next try/)).toBeOnTheScreen();
 });
 
+test('a failed email that is retried daily says so in the log', async () => {
+  const delivery = buildDelivery({
+    status: 'failed',
+    lastError: 'service_unavailable',
+    nextAttemptAt: '2027-07-11T07:00:00Z',
+  });
+
+  await renderMemory({ status: 'failed', editableForSec: 0, deliveries: [delivery] });
+
+  expect(screen.getByText(/We keep trying once a day\. Next try/)).toBeOnTheScreen();
+});
+
+test('a cancel in flight cannot be dismissed', async () => {
+  const { api } = await renderMemory();
+  api.routes['DELETE /memories/memory-1'] = () => new Promise(() => undefined);
+  await pressButton('More actions');
+  await pressButton('Cancel this memory');
+
+  await pressButton('Cancel and delete it');
+
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: 'Leave it scheduled' })).toBeDisabled(),
+  );
+});
+
 test('a failed memory of a removed loved one offers its link', async () => {
   const deliveries = [buildDelivery({ status: 'bounced', lastError: 'address_rejected' })];
   const { getCurrentRoute } = await renderMemory({ status: 'failed', deliveries });

@@ -75,7 +75,7 @@ export function PasswordScreen({ route }: ScreenProps<'Password'>): ReactElement
       <FieldError message={signIn.error ? getErrorText(signIn.error) : codeRequest.errorText} />
       <Button label={t('password.submit')} loading={signIn.isPending} onPress={submit} />
       <Button
-        label={t('password.forgot')}
+        label={t('password.useCode')}
         variant="text"
         loading={codeRequest.isPending}
         onPress={requestCode}

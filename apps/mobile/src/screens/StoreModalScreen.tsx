@@ -1,5 +1,7 @@
+import { spacing } from '@yearpost/theme';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Credits } from '../api/types';
 import { Header, Screen, showToast, Text } from '../components';
@@ -24,8 +26,14 @@ export function StoreModalScreen({ navigation, route }: ScreenProps<'StoreModal'
       <Text role="heading" variant="title">
         {t(`missing.${missingKind}.title`)}
       </Text>
-      <Text color="textMuted">{t(`missing.${missingKind}.message`)}</Text>
+      <Text color="textMuted" style={styles.message}>
+        {t(`missing.${missingKind}.message`)}
+      </Text>
       <StoreContent onGranted={closeIfCovered} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  message: { marginTop: -spacing.xs, marginBottom: spacing.xs },
+});

@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Birthday } from '../../api/types';
-import { Button, Chip, FieldError, FormTextField, Hint, Sheet } from '../../components';
+import { Button, Chip, FieldError, FormTextField, Hint } from '../../components';
+import { FormSheet } from '../../components/FormSheet';
 import { translateMessage } from '../../i18n';
 import { formatDate } from '../../i18n/format';
 import { birthdayFormSchema, toLocalDate } from './birthday';
@@ -26,7 +27,7 @@ interface BirthdaySheetProps {
 /** The platform's date picker cannot leave the year out, so the parts are entered separately. */
 export function BirthdaySheet({ birthday, onChange, onDismiss }: BirthdaySheetProps): ReactElement {
   const { t } = useTranslation(['lovedOnes', 'common']);
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(birthdayFormSchema),
     defaultValues: {
       day: String(birthday?.day ?? ''),
@@ -37,7 +38,7 @@ export function BirthdaySheet({ birthday, onChange, onDismiss }: BirthdaySheetPr
   const { field, fieldState } = useController({ control, name: 'month', rules: { deps: 'day' } });
 
   return (
-    <Sheet visible title={t('birthday.title')} onDismiss={onDismiss}>
+    <FormSheet title={t('birthday.title')} isDirty={formState.isDirty} onDismiss={onDismiss}>
       <View role="radiogroup" aria-label={t('birthday.month')} style={styles.months}>
         {MONTH_ROWS.map((months) => (
           <View key={months[0]} style={styles.row}>
@@ -78,7 +79,7 @@ export function BirthdaySheet({ birthday, onChange, onDismiss }: BirthdaySheetPr
       {birthday && (
         <Button label={t('birthday.remove')} variant="dangerText" onPress={() => onChange(null)} />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }
 

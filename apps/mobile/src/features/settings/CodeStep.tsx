@@ -6,8 +6,8 @@ import { isApiError } from '../../api/errors';
 import { getErrorText } from '../../api/errorText';
 import type { CodeSent } from '../../api/types';
 import { Button, CODE_LENGTH, CodeField, Header, Screen, showToast, Text } from '../../components';
-import { formatDuration } from '../../i18n/format';
 import { AuthHeading } from '../auth/AuthHeading';
+import { ResendButton } from '../auth/ResendButton';
 import { useCountdown } from '../auth/useCountdown';
 
 interface CodeStepProps {
@@ -24,7 +24,7 @@ interface CodeStepProps {
 
 /** The screen that confirms a change to the account with an emailed code. */
 export function CodeStep(props: CodeStepProps): ReactElement {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation('auth');
   const [code, setCode] = useState('');
   const { remainingSec, restart } = useCountdown(props.resendAfterSec);
   const confirmation = useMutation({
@@ -72,16 +72,11 @@ export function CodeStep(props: CodeStepProps): ReactElement {
         error={error ? getErrorText(error) : undefined}
       />
       {props.children}
-      <Button
-        variant="text"
-        label={
-          remainingSec > 0
-            ? t('code.resendIn', { time: formatDuration(remainingSec) })
-            : t('code.resend')
-        }
-        disabled={remainingSec > 0}
+      <ResendButton
+        remainingSec={remainingSec}
+        isPrimary={isApiError(confirmation.error, 'code_expired', 'too_many_attempts')}
         loading={resend.isPending}
-        onPress={resend.mutate}
+        onPress={() => resend.mutate()}
       />
     </Screen>
   );

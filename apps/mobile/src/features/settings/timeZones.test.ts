@@ -4,6 +4,7 @@ test.each([
   [' São  Paulo ', 'America/Sao_Paulo'],
   ['new york', 'America/New_York'],
   ['Europe/Berlin', 'Europe/Berlin'],
+  ['\u200bOslo\u00a0', 'Europe/Oslo'],
   ['JAPAN', 'Asia/Tokyo'],
 ])('"%s" finds %s', (query, expected) => {
   expect(searchTimeZones(query, [])).toEqual([expected]);

@@ -1,3 +1,4 @@
+import { foldText } from '../../validation/searchText';
 // Hermes has no `Intl.supportedValuesOf`. The file joins the IANA database's zone.tab and iso3166.tab.
 import countriesByTimeZone from './countriesByTimeZone.json';
 
@@ -12,12 +13,7 @@ export function getCountry(timeZone: string): string | undefined {
 }
 
 function normalizeSearchText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[\s_/,.-]+/g, ' ')
-    .trim()
-    .toLowerCase();
+  return foldText(text.replace(/[_/,.-]/g, ' '));
 }
 
 /** Returns the zones that match every word of `query`: `pinnedZones` first, then by city. */

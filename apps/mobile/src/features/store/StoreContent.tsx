@@ -6,7 +6,7 @@ import { useCredits } from '../../api/credits';
 import { getErrorText } from '../../api/errorText';
 import { getServerUrl } from '../../api/http';
 import type { Credits } from '../../api/types';
-import { Button, Notice } from '../../components';
+import { Button, Hint, Notice } from '../../components';
 import { openUrl } from '../../navigation/openUrl';
 import { BalanceTiles } from './BalanceTiles';
 import { Offers } from './Offers';
@@ -31,7 +31,10 @@ export function StoreContent(props: { onGranted?(credits: Credits): boolean }): 
           action={{ label: t('common:retry'), onPress: credits.refetch }}
         />
       ) : (
-        <BalanceTiles credits={credits.data} />
+        <>
+          <BalanceTiles credits={credits.data} />
+          <Hint icon="ticket-outline" message={t('balance.explanation')} />
+        </>
       )}
       {Boolean(receiptSync.data) && (
         <Notice

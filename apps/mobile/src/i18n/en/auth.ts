@@ -24,11 +24,12 @@ export const auth = {
   },
   password: {
     title: 'Welcome back',
-    message: 'Sign in with the password you set in Settings.',
+    message:
+      'Use the password you set in Settings. New here, or forgot it? An emailed code works too.',
     label: 'Password',
     required: 'Enter your password.',
     submit: 'Sign in',
-    forgot: 'Forgot it? Email me a code',
+    useCode: 'Email me a code instead',
   },
   displayName: {
     title: 'Who are your memories from?',

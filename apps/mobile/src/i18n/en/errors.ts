@@ -36,6 +36,7 @@ export const errors = {
     offset_mismatch: 'The upload was interrupted. Try again and it will carry on.',
     chunk_invalid: 'Part of the upload didn’t arrive intact. Please try again.',
     upload_incomplete: 'The upload hasn’t finished. Try again and it will carry on.',
+    revision_mismatch: 'This memory changed while it was being saved. Nothing is lost — try again.',
     memory_locked: 'This memory is about to be delivered, so it can’t be changed any more.',
     memory_cancelled: 'This memory has been cancelled.',
     memory_already_sent: 'This memory has already been sent.',

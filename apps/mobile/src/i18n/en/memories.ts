@@ -40,6 +40,8 @@ export const memories = {
   },
   empty: {
     first: 'No memories yet — create your first one.',
+    firstMessage_one: 'You have {{count}} credit. It sends one memory.',
+    firstMessage_other: 'You have {{count}} credits to start with. Each sends one memory.',
     scheduled: 'Nothing on its way',
     scheduledMessage: 'Who would love to hear from you one day?',
     drafts: 'No drafts',
@@ -114,6 +116,7 @@ export const memories = {
     failedTitle: 'This memory didn’t reach {{name}}',
     partialTitle: 'Not every address has this memory',
     safe: 'Nothing is lost. Check the details and send it again. It costs no credit.',
+    retrying: 'Nothing is lost. We keep trying once a day, or you can send it again now for free.',
     corrected: 'Their details have changed since. Sending it again costs no credit.',
     partial: 'You can send it to the addresses it hasn’t reached. It costs no credit.',
     removed: '{{name}} is no longer among your loved ones, but you can still share the link.',
@@ -155,6 +158,7 @@ export const memories = {
     forwardedBy: 'Passed on by {{name}}',
     forwarded: 'Passed on',
     nextAttempt: 'Next try: {{time}}',
+    nextDailyAttempt: 'We keep trying once a day. Next try: {{time}}',
     reason: {
       address_rejected: 'This address doesn’t exist or isn’t accepting messages.',
       mailbox_full: 'The mailbox is full.',
@@ -193,7 +197,7 @@ export const memories = {
     scan: 'Scan to open',
     qrCode: 'QR code of the link',
     beforeDelivery:
-      'Until then the link shows only the date. Tuck the card into a book, a gift or a will.',
+      'Until its day, the link shows only the date. Tuck the card into a book, a gift or a will.',
     privacy: 'Anyone with this link can open the memory, so give it only to people you trust.',
     send: 'Share link',
     print: 'Open a printable card',

@@ -54,13 +54,6 @@ export const settings = {
     emptyMessage: 'Try your country, or the nearest big city.',
     saved: 'New memories will use {{zone}}.',
   },
-  code: {
-    title: 'Check your email',
-    sentTo: 'Enter the six-digit code we sent to',
-    resend: 'Send a new code',
-    resendIn: 'Send a new code in {{time}}',
-    resent: 'A new code is on its way.',
-  },
   privacy: {
     title: 'Privacy',
     heading: 'Your words are for them, and nobody else.',

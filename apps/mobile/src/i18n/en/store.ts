@@ -6,6 +6,7 @@ export const store = {
     shortReach: 'Up to 1 year ahead',
     longReach: 'Up to 25 years ahead',
     label: '{{name}}: {{count}}. {{reach}}',
+    explanation: 'A credit is like a stamp: one sends one memory.',
   },
   credits: {
     short_one: '{{count}} short-range credit',
@@ -21,7 +22,8 @@ export const store = {
     },
     long: {
       title: 'This date needs a long-range credit',
-      message: 'It’s more than a year away. Add one here, or go back and pick an earlier date.',
+      message:
+        'It’s more than a year away. Your memory is safe, and you can also go back and pick an earlier date.',
     },
   },
   plan: {

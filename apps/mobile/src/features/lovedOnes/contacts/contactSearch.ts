@@ -1,4 +1,5 @@
 import type { DeviceContact } from '../../../services';
+import { foldText } from '../../../validation/searchText';
 import { normalizeLine } from '../../../validation/text';
 
 export interface IndexedContact {
@@ -7,26 +8,6 @@ export interface IndexedContact {
   title: string;
   searchText: string;
   phoneDigits: string;
-}
-
-/** Letters that Unicode does not decompose into a base letter and a mark. */
-const BASE_LETTERS: Record<string, string> = {
-  ß: 'ss',
-  æ: 'ae',
-  ø: 'o',
-  œ: 'oe',
-  đ: 'd',
-  ı: 'i',
-  ł: 'l',
-  '’': "'",
-};
-
-function foldText(text: string): string {
-  return normalizeLine(text)
-    .toLowerCase()
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[ßæøœđıł’]/g, (letter) => BASE_LETTERS[letter] ?? letter);
 }
 
 function removeNonDigits(text: string): string {

@@ -40,12 +40,18 @@ export function CancelDialog(props: { memory: Memory; onDismiss(): void }): Reac
       tone="danger"
       title={t('cancel.title')}
       message={t('cancel.message', { name: memory.lovedOneName, refund })}
-      onDismiss={onDismiss}
+      // A request in flight cannot be withdrawn, so the dialog stays until its outcome is known.
+      onDismiss={() => !cancellation.isPending && onDismiss()}
     >
       <RequestError error={cancellation.error} />
       {renderChoice(true)}
       {renderChoice(false)}
-      <Button variant="text" label={t('cancel.dismiss')} onPress={onDismiss} />
+      <Button
+        variant="text"
+        label={t('cancel.dismiss')}
+        disabled={cancellation.isPending}
+        onPress={onDismiss}
+      />
     </Dialog>
   );
 }

@@ -20,7 +20,8 @@ function DeliveryRow({ delivery }: { delivery: Delivery }): ReactElement {
   const { channel, status, lastError, nextAttemptAt, forwardedBy } = delivery;
   const state = status === 'queued' && lastError ? 'retrying' : status;
   const lines = [
-    `${formatAddress(delivery.to)} · ${formatInstant(delivery.sentAt ?? delivery.createdAt)}`,
+    formatAddress(delivery.to),
+    formatInstant(delivery.sentAt ?? delivery.createdAt),
     delivery.role === 'trusted' && t('log.trusted', { name: delivery.name }),
     delivery.isForward &&
       (forwardedBy ? t('log.forwardedBy', { name: forwardedBy }) : t('log.forwarded')),
@@ -28,6 +29,9 @@ function DeliveryRow({ delivery }: { delivery: Delivery }): ReactElement {
     state === 'retrying' &&
       nextAttemptAt &&
       t('log.nextAttempt', { time: formatInstant(nextAttemptAt) }),
+    state === 'failed' &&
+      nextAttemptAt &&
+      t('log.nextDailyAttempt', { time: formatInstant(nextAttemptAt) }),
   ];
   return (
     <Row

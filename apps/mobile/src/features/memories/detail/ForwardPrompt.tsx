@@ -13,10 +13,10 @@ import {
   EMAIL_INPUT_PROPS,
   FormTextField,
   Notice,
-  Sheet,
   showToast,
   Text,
 } from '../../../components';
+import { FormSheet } from '../../../components/FormSheet';
 import { useServices } from '../../../services';
 import { normalizeEmail } from '../../../validation/email';
 import { normalizePhoneNumber } from '../../lovedOnes/phoneNumber';
@@ -32,7 +32,7 @@ function ForwardSheet(props: { memory: Memory; onDismiss(): void }): ReactElemen
     .string()
     .overwrite((text) => normalizeEmail(text) ?? normalizePhoneNumber(text, region) ?? '')
     .min(1, t('forward.invalid'));
-  const { control, handleSubmit, setError } = useForm({
+  const { control, formState, handleSubmit, setError } = useForm({
     resolver: zodResolver(z.object({ to: addressSchema })),
     defaultValues: { to: '' },
   });
@@ -54,8 +54,8 @@ function ForwardSheet(props: { memory: Memory; onDismiss(): void }): ReactElemen
   });
 
   return (
-    <Sheet
-      visible
+    <FormSheet
+      isDirty={formState.isDirty}
       title={t('forward.title', { name })}
       onDismiss={onDismiss}
       footer={
@@ -78,7 +78,7 @@ function ForwardSheet(props: { memory: Memory; onDismiss(): void }): ReactElemen
         enterKeyHint="send"
         onSubmitEditing={() => submit()}
       />
-    </Sheet>
+    </FormSheet>
   );
 }
 

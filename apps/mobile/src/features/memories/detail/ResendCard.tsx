@@ -29,9 +29,14 @@ export function ResendCard({ memory }: { memory: Memory }): ReactElement {
   const hasNewAddress = [lovedOne, ...(lovedOne?.trustedContacts ?? [])]
     .flatMap((addressee) => [addressee?.email, addressee?.mobileE164].filter(isAddressUsable))
     .some((address) => !errorsByAddress.has(address));
-  const advice = hasFailed
-    ? t(hasNewAddress ? 'resend.corrected' : 'resend.safe')
-    : t('resend.partial');
+
+  function getAdvice(): string {
+    if (isLovedOneRemoved) return t('resend.removed', { name });
+    if (!hasFailed) return t('resend.partial');
+    if (hasNewAddress) return t('resend.corrected');
+    const isRetrying = memory.deliveries.some(({ nextAttemptAt }) => nextAttemptAt);
+    return t(isRetrying ? 'resend.retrying' : 'resend.safe');
+  }
 
   return (
     <Card tone={hasFailed ? 'danger' : undefined} style={styles.card}>
@@ -47,7 +52,7 @@ export function ResendCard({ memory }: { memory: Memory }): ReactElement {
           </Text>
         ))}
       <Text variant="caption" style={styles.advice}>
-        {isLovedOneRemoved ? t('resend.removed', { name }) : advice}
+        {getAdvice()}
       </Text>
       <RequestError error={resend.error} />
       {!isLovedOneRemoved && (

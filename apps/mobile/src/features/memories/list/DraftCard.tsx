@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLovedOne } from '../../../api/lovedOnes';
 import { useDeleteKeptMemory } from '../../../api/memoryMutations';
 import { Card, Icon, Pill, StatusPill, Text, Touchable } from '../../../components';
+import { useIsNarrow } from '../../../components/useIsNarrow';
 import { formatInstantDate } from '../../../i18n/formatInstantDate';
 import { useTheme } from '../../../theme';
 import { useDraftActions } from '../../drafts';
@@ -18,6 +19,7 @@ import type { DraftRow } from './draftRows';
 export function DraftCard({ row }: { row: DraftRow }): ReactElement {
   const { t } = useTranslation('memories');
   const { colors } = useTheme();
+  const isNarrow = useIsNarrow();
   const navigation = useNavigation();
   const { deleteDraft } = useDraftActions();
   const deleteKeptMemory = useDeleteKeptMemory();
@@ -50,9 +52,11 @@ export function DraftCard({ row }: { row: DraftRow }): ReactElement {
         }
         style={styles.main}
       >
-        <View style={[styles.blankStamp, { borderColor: colors.outline }]}>
-          <Icon name="create-outline" color="textMuted" />
-        </View>
+        {!isNarrow && (
+          <View style={[styles.blankStamp, { borderColor: colors.outline }]}>
+            <Icon name="create-outline" color="textMuted" />
+          </View>
+        )}
         <View style={styles.text}>
           <Text variant="cardTitle" color={content.title ? 'text' : 'textMuted'} numberOfLines={2}>
             {title}

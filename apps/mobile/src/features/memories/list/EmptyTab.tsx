@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useCredits } from '../../../api/credits';
 import { Chip, EmptyState } from '../../../components';
 import type { HomeTab } from './useHomeList';
 
@@ -17,6 +18,7 @@ export function EmptyTab(props: { tab: HomeTab; hasSentMemories: boolean }): Rea
   const { tab, hasSentMemories } = props;
   const { t } = useTranslation('memories');
   const navigation = useNavigation();
+  const { data: credits } = useCredits();
   if (tab !== 'scheduled') {
     return (
       <EmptyState
@@ -26,10 +28,12 @@ export function EmptyTab(props: { tab: HomeTab; hasSentMemories: boolean }): Rea
       />
     );
   }
+  const count = credits ? credits.short + credits.long : 0;
+  const firstMessage = count > 0 ? t('empty.firstMessage', { count }) : undefined;
   return (
     <EmptyState
       title={t(hasSentMemories ? 'empty.scheduled' : 'empty.first')}
-      message={hasSentMemories ? t('empty.scheduledMessage') : undefined}
+      message={hasSentMemories ? t('empty.scheduledMessage') : firstMessage}
     >
       <View style={styles.occasions}>
         {OCCASIONS.map(({ occasion, icon }) => (
