@@ -12,20 +12,24 @@ import {
 } from '../support/lovedOnes';
 import { expect, test } from '../support/test';
 
-test('a child needs a trusted contact before the save succeeds', async ({ page, account }) => {
-  await openLovedOnes(page, account);
-  await startAdding(page, 'Add by hand');
-  await getField(page, 'Name').fill('Mia');
-  await page.getByRole('switch', { name: 'No email or phone yet' }).click();
+test(
+  'a child needs a trusted contact before the save succeeds',
+  { tag: '@acceptance' },
+  async ({ page, account }) => {
+    await openLovedOnes(page, account);
+    await startAdding(page, 'Add by hand');
+    await getField(page, 'Name').fill('Mia');
+    await page.getByRole('switch', { name: 'No email or phone yet' }).click();
 
-  await getButton(page, 'Save').click();
-  await expect(page.getByRole('alert')).toHaveText('Add at least one trusted contact.');
-  expect(await account.call('GET', '/loved-ones')).toEqual({ items: [] });
+    await getButton(page, 'Save').click();
+    await expect(page.getByRole('alert')).toHaveText('Add at least one trusted contact.');
+    expect(await account.call('GET', '/loved-ones')).toEqual({ items: [] });
 
-  await getButton(page, 'Add myself').click();
-  await getButton(page, 'Save').click();
-  await expect(getButton(page, /^Mia, Via you/)).toBeVisible();
-});
+    await getButton(page, 'Add myself').click();
+    await getButton(page, 'Save').click();
+    await expect(getButton(page, /^Mia, Via you/)).toBeVisible();
+  },
+);
 
 test('pasted details are saved in normalized form', async ({ page, account }) => {
   await openLovedOnes(page, account);

@@ -22,14 +22,18 @@ test.beforeEach(async ({ page, account }) => {
   await expectStoreBalances(page, 3, 0);
 });
 
-test('a yearly purchase shows 303 short and 60 long credits', async ({ page }) => {
-  await buyYearlyPlan(page);
+test(
+  'a yearly purchase shows 303 short and 60 long credits',
+  { tag: '@acceptance' },
+  async ({ page }) => {
+    await buyYearlyPlan(page);
 
-  await dismissOutcome(page, 'Thank you');
-  await expectStoreBalances(page, 303, 60);
-  await expect(page.getByText('Active until 10 Jan 2028')).toBeVisible();
-  await expect(page.getByText('300 short-range credits and 60 long-range credits')).toBeVisible();
-});
+    await dismissOutcome(page, 'Thank you');
+    await expectStoreBalances(page, 303, 60);
+    await expect(page.getByText('Active until 10 Jan 2028')).toBeVisible();
+    await expect(page.getByText('300 short-range credits and 60 long-range credits')).toBeVisible();
+  },
+);
 
 test('a single memory adds one long credit', async ({ page }) => {
   await page.getByRole('radio', { name: /^Single memory/ }).click();

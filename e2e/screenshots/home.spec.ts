@@ -111,3 +111,15 @@ test('the longest names and titles', async ({ page, server, account }) => {
   await expect(page.getByText('Email bounced')).toBeVisible();
   await capture(page, 'memory-failed-long-names');
 });
+
+test('a draft that cannot be opened', async ({ page, account }) => {
+  const { id } = await account.call<{ id: string }>('GET', '/me');
+  await page.addInitScript(
+    (key) => localStorage.setItem(key, 'damaged'),
+    `storage:draft:${id}:unreadable`,
+  );
+  await signIn(page, account);
+  await selectTab(page, 'Drafts');
+  await expect(page.getByText(/^One draft on this phone/)).toBeVisible();
+  await capture(page, 'home-draft-unreadable');
+});

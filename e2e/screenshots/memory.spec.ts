@@ -1,8 +1,10 @@
 import { capture } from '../support/capture';
 import {
   blockServer,
+  captureUnloadedStates,
   chooseMemoryAction,
   getMemoryRow,
+  IN_SIX_MONTHS,
   openMemory,
   pressButton,
   scheduleSampleMemory,
@@ -96,4 +98,26 @@ test('a memory while loading', async ({ page, server, account }) => {
   await stallServer(page, server, '/memories/');
   await getMemoryRow(page).click();
   await capture(page, 'memory-loading');
+});
+
+test('a memory that missed one address', async ({ page, server, account }) => {
+  await scheduleSampleMemory(account, {
+    email: 'lise@bounce.example',
+    mobileE164: '+4915123456780',
+  });
+  await server.setClock(IN_SIX_MONTHS.instant);
+  await signIn(page, account);
+  await selectTab(page, 'Delivered');
+  await openMemory(page);
+  await page.getByRole('button', { name: 'Send again' }).scrollIntoViewIfNeeded();
+  await capture(page, 'memory-partly-delivered');
+});
+
+test('a link that is not loaded', async ({ page, server, account }) => {
+  const { id } = await scheduleSampleMemory(account);
+  await signIn(page, account);
+  await openMemory(page);
+  await captureUnloadedStates(page, server, `/memories/${id}/link`, 'memory-share', () =>
+    chooseMemoryAction(page, 'Share the link'),
+  );
 });

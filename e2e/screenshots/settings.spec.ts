@@ -1,5 +1,5 @@
 import { capture } from '../support/capture';
-import { pressButton, selectTab } from '../support/home';
+import { captureUnloadedStates, pressButton, selectTab } from '../support/home';
 import { expect, signInToDemo, test } from '../support/test';
 
 test.beforeEach(async ({ page, server }) => {
@@ -53,4 +53,10 @@ test('deletion', async ({ page }) => {
   await pressButton(page, 'Delete my account');
   await expect(page.getByText(/^That code isn’t right/)).toBeVisible();
   await capture(page, 'settings-delete-code');
+});
+
+test('deletion counts that are not loaded', async ({ page, server }) => {
+  await captureUnloadedStates(page, server, '/me/deletion', 'settings-delete', () =>
+    pressButton(page, 'Delete account'),
+  );
 });

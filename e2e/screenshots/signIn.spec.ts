@@ -27,22 +27,27 @@ test('sign-in by code', async ({ page, server }) => {
   await capture(page, 'display-name');
 });
 
-for (const code of ['code_expired', 'too_many_attempts']) {
-  test(`a code refused with ${code}`, async ({ page }) => {
-    await page.route('**/auth/code/request', (route) =>
-      route.fulfill({ json: { resendAfterSec: 0 } }),
-    );
-    await page.route('**/auth/code/verify', (route) =>
-      route.fulfill({ status: 422, json: { status: 422, title: code, code } }),
-    );
-    await page.goto('/');
-    await getField(page, 'Email').fill('anna@example.com');
-    await getButton(page, 'Email me a code').click();
-    await page.getByLabel('Six-digit code').fill('482913');
-    await expect(page.getByRole('alert')).toBeVisible();
-    await capture(page, `code-${code.replace('code_', '').replaceAll('_', '-')}`);
-  });
-}
+test('an expired code, and too many wrong codes', async ({ page, server }) => {
+  await page.goto('/');
+  await getField(page, 'Email').fill('anna@example.com');
+  await getButton(page, 'Email me a code').click();
+  const code = await server.waitForCode('anna@example.com');
+  const codeField = page.getByLabel('Six-digit code');
+  await server.setClock('2027-01-10T13:00:00Z');
+  await codeField.fill(code);
+  await expect(page.getByText(/^That code has expired/)).toBeVisible();
+  await capture(page, 'code-expired');
+
+  await getButton(page, 'Use a different email').click();
+  await getButton(page, 'Email me a code').click();
+  await expect.poll(() => server.waitForCode('anna@example.com')).not.toBe(code);
+  for (let attemptCount = 0; attemptCount < 6; attemptCount += 1) {
+    await codeField.fill(code);
+    await expect(codeField).toHaveValue('');
+  }
+  await expect(page.getByText(/^Too many wrong codes/)).toBeVisible();
+  await capture(page, 'code-too-many-attempts');
+});
 
 test('sign-in by password', async ({ page }) => {
   await page.goto('/');

@@ -2,6 +2,7 @@ import { capture } from '../support/capture';
 import {
   blockServer,
   buyYearlyPlan,
+  captureUnloadedStates,
   expectStoreBalances,
   openMemory,
   pressButton,
@@ -72,4 +73,42 @@ test('the Store for a missing credit', async ({ page, account }) => {
   await pressButton(page, 'Continue to the Store');
   await expect(page.getByText('This date needs a long-range credit')).toBeVisible();
   await capture(page, 'store-missing-credit');
+});
+
+test('a credit history that is not loaded', async ({ page, server, account }) => {
+  await signIn(page, account);
+  await selectTab(page, 'Store');
+  await captureUnloadedStates(page, server, '/credits/history', 'store-history', () =>
+    pressButton(page, 'Credit history'),
+  );
+});
+
+test('restoring purchases', async ({ page, server, account }) => {
+  await signIn(page, account);
+  await selectTab(page, 'Store');
+  await buyYearlyPlan(page);
+  await pressButton(page, 'OK');
+  await pressButton(page, 'Restore purchases');
+  await expect(page.getByText('Purchases restored')).toBeVisible();
+  await capture(page, 'store-restored');
+
+  await pressButton(page, 'OK');
+  await blockServer(page, server, '/entitlements');
+  await pressButton(page, 'Restore purchases');
+  await expect(page.getByText('We couldn’t restore purchases')).toBeVisible();
+  await capture(page, 'store-restore-failed');
+});
+
+test('receipts that the server refuses', async ({ page, account }) => {
+  await signIn(page, account);
+  await selectTab(page, 'Store');
+  for (const code of ['receipt_invalid', 'receipt_used']) {
+    await page.route('**/entitlements/verify', (route) =>
+      route.fulfill({ status: 422, json: { status: 422, title: code, code } }),
+    );
+    await buyYearlyPlan(page);
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await capture(page, `store-${code.replace('_', '-')}`);
+    await pressButton(page, 'OK');
+  }
 });

@@ -135,16 +135,16 @@ test('the offline pages of an export', async ({ page, account }, testInfo) => {
 });
 
 test('a server error', async ({ page, server, account }) => {
-  const url = await deliverLetter(server, account, { files: [await readDemoVoice()] });
-  await page.goto(url);
-  const recordingPath = await page.locator('audio').getAttribute('src');
+  const recording = await readDemoVoice();
+  const url = await deliverLetter(server, account, { files: [recording] });
   for (const entry of await readdir(server.blobDirectory, {
     recursive: true,
     withFileTypes: true,
   })) {
     if (entry.isFile()) await rm(path.join(entry.parentPath, entry.name));
   }
-  await page.goto(server.url + recordingPath);
+  const response = await page.goto(`${url}/media/${recording.id}`);
+  expect(response?.status()).toBe(500);
   await captureWebPage(page, 'server-error');
 });
 

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { Account, MemoryOptions } from './account';
+import { capture } from './capture';
 import type { DevServer } from './devServer';
 import { expect } from './test';
 
@@ -74,4 +75,23 @@ export async function blockServer(page: Page, server: DevServer, pathPrefix = '/
 export async function stallServer(page: Page, server: DevServer, pathPrefix: string) {
   const matchUrl = (url: URL) => url.href.startsWith(server.url + pathPrefix);
   await page.route(matchUrl, () => undefined);
+}
+
+/** Captures the screen that `openScreen` opens while its request is pending, then failing. */
+export async function captureUnloadedStates(
+  page: Page,
+  server: DevServer,
+  pathPrefix: string,
+  name: string,
+  openScreen: () => Promise<void>,
+) {
+  await stallServer(page, server, pathPrefix);
+  await openScreen();
+  await capture(page, `${name}-loading`);
+  await pressButton(page, 'Back');
+
+  await blockServer(page, server, pathPrefix);
+  await openScreen();
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await capture(page, `${name}-error`);
 }
