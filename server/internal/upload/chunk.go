@@ -1,6 +1,7 @@
 package upload
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"io"
@@ -9,6 +10,7 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"yearpost.app/server/api"
+	"yearpost.app/server/internal/blob"
 	"yearpost.app/server/internal/db"
 	"yearpost.app/server/internal/encryption"
 	"yearpost.app/server/internal/platform"
@@ -40,9 +42,8 @@ type ChunkRequest struct {
 // StoreChunk authenticates a chunk, syncs it to disk and only then advances the stored offset. It
 // holds no lock and no database connection while it reads the body.
 func (s *Service) StoreChunk(ctx context.Context, userID uuid.UUID, request ChunkRequest) (api.Upload, error) {
-	item, err := s.deps.Queries.GetOwnedMediaItem(ctx, db.GetOwnedMediaItemParams{
-		ID: request.MediaID, MemoryID: request.MemoryID, UserID: userID,
-	})
+	lookup := db.GetOwnedMediaItemParams{ID: request.MediaID, MemoryID: request.MemoryID, UserID: userID}
+	item, err := s.deps.Queries.GetOwnedMediaItem(ctx, lookup)
 	if err != nil {
 		return api.Upload{}, problem.MapNoRows(err, "media")
 	}
@@ -53,18 +54,32 @@ func (s *Service) StoreChunk(ctx context.Context, userID uuid.UUID, request Chun
 	}
 
 	storedBytes, err := s.writeChunk(ctx, item, request)
+	if err == nil {
+		return api.Upload{MediaID: item.ID, Offset: storedBytes}, nil
+	}
+
+	// If the file was deleted meanwhile, this write may have created its blob again. The client may
+	// have disconnected, which cancels ctx.
+	ctx = context.WithoutCancel(ctx)
+	current, lookupErr := s.deps.Queries.GetOwnedMediaItem(ctx, lookup)
+	if errors.Is(lookupErr, pgx.ErrNoRows) || (lookupErr == nil && current.StorageKey != item.StorageKey) {
+		return api.Upload{}, cmp.Or[error](s.deps.Blobs.Delete(ctx, item.StorageKey), problem.NotFound("media"))
+	}
+	return api.Upload{}, mapWriteError(err, request)
+}
+
+func mapWriteError(err error, request ChunkRequest) error {
 	switch {
 	case errors.Is(err, encryption.ErrAuthentication):
-		err = problem.New(api.ProblemCodeChunkInvalid, "%s", err)
+		return problem.New(api.ProblemCodeChunkInvalid, "%s", err)
 	case errors.Is(err, encryption.ErrChunkIncomplete):
-		err = problem.New(api.ProblemCodeInvalidRequest, "the body ended before %d bytes", request.Length)
-	case errors.Is(err, pgx.ErrNoRows):
-		// The file was deleted meanwhile, and this write may have created its blob again.
-		if err = s.deps.Blobs.Delete(ctx, item.StorageKey); err == nil {
-			err = problem.NotFound("media")
-		}
+		return problem.New(api.ProblemCodeInvalidRequest, "the body ended before %d bytes", request.Length)
+	case errors.Is(err, blob.ErrNotFound):
+		// Declaring the file again restarts it.
+		return problem.NotFound("media")
+	default:
+		return err
 	}
-	return api.Upload{MediaID: item.ID, Offset: storedBytes}, err
 }
 
 func (s *Service) writeChunk(ctx context.Context, item db.MediaItem, request ChunkRequest) (storedBytes int64, err error) {
