@@ -140,11 +140,6 @@ func (s *Service) buildPageURL(keyID string, tokenWrapped []byte) (string, error
 	return link.BuildPageURL(s.deps.PublicURL, token), nil
 }
 
-// convertToZone falls back to UTC, because a zone that tzdata has dropped must not stop a delivery.
 func convertToZone(instant time.Time, zoneName string) time.Time {
-	zone, err := schedule.LoadZone(zoneName)
-	if err != nil {
-		return instant.UTC()
-	}
-	return instant.In(zone)
+	return instant.In(schedule.LoadStoredZone(zoneName))
 }
