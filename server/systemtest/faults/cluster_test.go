@@ -4,9 +4,6 @@ package faults_test
 
 import (
 	"fmt"
-	"os"
-	"os/exec"
-	"path/filepath"
 	"strconv"
 	"strings"
 	"sync"
@@ -19,6 +16,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"yearpost.app/server/testkit"
+	"yearpost.app/server/testkit/release"
 	"yearpost.app/server/testkit/smtprelay"
 )
 
@@ -30,29 +28,24 @@ const (
 
 // cluster is server processes that share one database, one blob directory and one SMTP relay.
 type cluster struct {
-	t           *testing.T
-	binaryPath  string
-	directory   string
-	databaseURL string
-	pool        *pgxpool.Pool
-	relay       *smtprelay.Relay
-	gate        *gate
+	t            *testing.T
+	installation release.Installation
+	pool         *pgxpool.Pool
+	relay        *smtprelay.Relay
+	gate         *gate
 	// isRelayStopping makes the relay refuse new messages on the connections that are still open.
 	isRelayStopping atomic.Bool
 	// releasedCount is the number of permits that the gate has been given.
 	releasedCount int
 	// processes are keyed by the local part of their return path, which tells who sent a message.
-	processes map[string]*exec.Cmd
+	processes map[string]*release.Process
 }
 
 // newCluster starts no process. Its relay withholds every reply until the gate gets permits.
 func newCluster(t *testing.T) *cluster {
 	t.Helper()
-	c := &cluster{t: t, directory: t.TempDir(), databaseURL: testkit.NewDatabaseURL(t), gate: newGate(), processes: map[string]*exec.Cmd{}}
-	c.binaryPath = filepath.Join(t.TempDir(), "yearpost")
-	output, err := exec.Command("go", "build", "-o", c.binaryPath, "yearpost.app/server/cmd/yearpost").CombinedOutput()
-	require.NoError(t, err, "%s", output)
-	c.pool = testkit.OpenPool(t, c.databaseURL)
+	databaseURL := testkit.NewDatabaseURL(t)
+	c := &cluster{t: t, pool: testkit.OpenPool(t, databaseURL), gate: newGate(), processes: map[string]*release.Process{}}
 	c.relay = smtprelay.New(t, smtprelay.Options{
 		CheckRecipient: func(string) error {
 			if c.isRelayStopping.Load() {
@@ -62,6 +55,12 @@ func newCluster(t *testing.T) *cluster {
 		},
 		OnMessage: func(smtprelay.Message) { c.gate.pass() },
 	})
+	c.installation = release.Installation{
+		BinaryPath:    release.Build(t),
+		DatabaseURL:   databaseURL + "&application_name=" + applicationName,
+		BlobDirectory: t.TempDir(),
+		SMTPPort:      c.relay.Port,
+	}
 	t.Cleanup(c.gate.open)
 	return c
 }
@@ -70,50 +69,11 @@ func newCluster(t *testing.T) *cluster {
 func (c *cluster) startProcess() {
 	c.t.Helper()
 	name := fmt.Sprintf("process-%d", len(c.processes))
-	logFile, err := os.Create(filepath.Join(c.t.TempDir(), name+".log"))
-	require.NoError(c.t, err)
-	defer logFile.Close()
-	readLog := func() string {
-		content, _ := os.ReadFile(logFile.Name())
-		return string(content)
-	}
-
-	process := exec.Command(c.binaryPath, "serve")
-	process.Stderr = logFile
-	process.Env = []string{
-		"DATABASE_URL=" + c.databaseURL + "&application_name=" + applicationName,
+	c.processes[name] = c.installation.StartServer(c.t,
 		"DATABASE_CONNECTIONS=8",
-		"KEY_SECRET=" + testkit.Secret,
-		"SIGNING_SECRET=signing-" + testkit.Secret,
-		"BLOB_DIRECTORY=" + c.directory,
-		"PUBLIC_URL=https://yearpost.example",
-		"HTTP_ADDRESS=127.0.0.1:0",
-		"METRICS_ADDRESS=127.0.0.1:0",
-		"SMTP_HOST=" + smtprelay.Host,
-		"SMTP_PORT=" + strconv.Itoa(c.relay.Port),
-		"SMTP_CONNECTIONS=" + strconv.Itoa(smtpConnections),
-		"MAIL_FROM=hello@yearpost.example",
-		"MAIL_RETURN_PATH=" + name + "@yearpost.example",
-		// No seeded memory has a mobile number. The address is this test's own all the same.
-		fmt.Sprintf("KANNEL_URL=http://%s:%d", smtprelay.Host, c.relay.Port),
-		"KANNEL_USERNAME=unused",
-		"KANNEL_PASSWORD=unused",
-	}
-	require.NoError(c.t, process.Start())
-	c.processes[name] = process
-	c.t.Cleanup(func() {
-		c.killProcess(name)
-		if c.t.Failed() {
-			c.t.Logf("%s:\n%.5000s", name, readLog())
-		}
-	})
-	testkit.WaitUntil(c.t, name+" serves", func() bool { return strings.Contains(readLog(), `"serving"`) })
-}
-
-// killProcess sends SIGKILL and waits for the exit.
-func (c *cluster) killProcess(name string) {
-	_ = c.processes[name].Process.Kill()
-	_ = c.processes[name].Wait()
+		"SMTP_CONNECTIONS="+strconv.Itoa(smtpConnections),
+		"MAIL_RETURN_PATH="+name+"@yearpost.example",
+	)
 }
 
 // setRelayDown stops or starts the relay in order: it answers every message that it has stored.

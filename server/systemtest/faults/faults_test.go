@@ -98,7 +98,7 @@ func TestFaultsLoseNoMemoryAndRepeatOnlySendsInFlightAtAKill(t *testing.T) {
 	duplicateCountByKilledProcess := map[string]int{}
 	killSendingProcess := func() {
 		name := getProcessName(c.advanceBurst())
-		c.killProcess(name)
+		c.processes[name].Kill()
 		duplicateCountByKilledProcess[name] = 0
 		c.startProcess()
 	}
