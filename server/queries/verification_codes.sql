@@ -16,8 +16,14 @@ RETURNING code_hash, attempt_count;
 -- name: DeleteVerificationCode :execrows
 DELETE FROM verification_codes WHERE email = @email AND purpose = @purpose AND code_hash = @code_hash;
 
+-- DeleteVerificationCodesOfUser skips a code that is being redeemed. That transaction waits for the
+-- user's lock, which the caller holds, so waiting for it would deadlock.
 -- name: DeleteVerificationCodesOfUser :exec
-DELETE FROM verification_codes WHERE email = @email OR user_id = @user_id::uuid;
+DELETE FROM verification_codes WHERE (email, purpose) IN (
+    SELECT code.email, code.purpose FROM verification_codes AS code
+    WHERE code.email = @email OR code.user_id = @user_id::uuid
+    FOR UPDATE SKIP LOCKED
+);
 
 -- name: DeleteExpiredVerificationCodes :exec
 DELETE FROM verification_codes WHERE expires_at <= @now;

@@ -79,3 +79,16 @@ func TestClientLimitUsesForwardedForOnlyFromTrustedProxies(t *testing.T) {
 		})
 	}
 }
+
+func TestNewPasswordSignsInAfterTooManyGuessesAtTheForgottenOne(t *testing.T) {
+	t.Parallel()
+	server := testkit.NewServer(t)
+	user := server.SignIn(email)
+	for range 10 {
+		signInWithPassword(server, email, "a wrong password").RequireProblem(api.ProblemCodeCredentialsWrong)
+	}
+
+	setPassword(user, password).RequireStatus(http.StatusOK)
+
+	signInWithPassword(server, email, password).RequireStatus(http.StatusOK)
+}

@@ -98,6 +98,9 @@ func (s *Service) SetPassword(ctx context.Context, caller Identity, typedPasswor
 		if err != nil {
 			return fmt.Errorf("revoke the other sessions: %w", err)
 		}
+		if err := resetLimits(ctx, tx.Queries, *user.Email, passwordAttemptLimits); err != nil {
+			return err
+		}
 		if tokens, err = s.rotateUsedSession(ctx, tx.Queries, caller.SessionID); err != nil {
 			return err
 		}

@@ -49,9 +49,9 @@ func TestSameRefreshTokenTwiceAtOnceKeepsTheUserSignedIn(t *testing.T) {
 	server := testkit.NewServer(t)
 	user := server.NewUser()
 
-	statuses := callConcurrently(2, func() *testkit.Response { return refresh(server, user.RefreshToken) })
+	statusCounts := testkit.CountConcurrentStatuses(2, func(int) *testkit.Response { return refresh(server, user.RefreshToken) })
 
-	require.Equal(t, []int{http.StatusOK, http.StatusOK}, statuses)
+	require.Equal(t, map[int]int{http.StatusOK: 2}, statusCounts)
 	user.Get("/me").RequireStatus(http.StatusOK)
 }
 

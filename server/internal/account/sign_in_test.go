@@ -2,9 +2,7 @@ package account_test
 
 import (
 	"net/http"
-	"slices"
 	"strings"
-	"sync"
 	"testing"
 	"time"
 
@@ -18,18 +16,6 @@ const email = "test+kids@example.com"
 
 func requestCode(server *testkit.Server, typedEmail string) *testkit.Response {
 	return server.NewClient().Post("/auth/code/request", api.RequestSignInCodeJSONRequestBody{Email: typedEmail})
-}
-
-// callConcurrently returns the sorted statuses of count simultaneous calls.
-func callConcurrently(count int, call func() *testkit.Response) []int {
-	statuses := make([]int, count)
-	var group sync.WaitGroup
-	for index := range count {
-		group.Go(func() { statuses[index] = call().Status })
-	}
-	group.Wait()
-	slices.Sort(statuses)
-	return statuses
 }
 
 func TestFirstSignInCreatesTheAccount(t *testing.T) {
@@ -147,9 +133,9 @@ func TestCodeSignsInOnlyOnce(t *testing.T) {
 	server := testkit.NewServer(t)
 	code := server.RequestSignInCode(email)
 
-	statuses := callConcurrently(3, func() *testkit.Response { return server.VerifySignInCode(email, code) })
+	statusCounts := testkit.CountConcurrentStatuses(3, func(int) *testkit.Response { return server.VerifySignInCode(email, code) })
 
-	require.Equal(t, []int{http.StatusOK, http.StatusUnprocessableEntity, http.StatusUnprocessableEntity}, statuses)
+	require.Equal(t, map[int]int{http.StatusOK: 1, http.StatusUnprocessableEntity: 2}, statusCounts)
 }
 
 func TestCodeOfAnotherAddressIsRefused(t *testing.T) {
@@ -196,10 +182,9 @@ func TestConcurrentGuessesShareTheFiveAttempts(t *testing.T) {
 	server := testkit.NewServer(t)
 	wrongCode := testkit.GetWrongCode(server.RequestSignInCode(email))
 
-	statuses := callConcurrently(12, func() *testkit.Response { return server.VerifySignInCode(email, wrongCode) })
+	statusCounts := testkit.CountConcurrentStatuses(12, func(int) *testkit.Response { return server.VerifySignInCode(email, wrongCode) })
 
-	expected := append(slices.Repeat([]int{http.StatusUnprocessableEntity}, 5), slices.Repeat([]int{http.StatusTooManyRequests}, 7)...)
-	require.Equal(t, expected, statuses)
+	require.Equal(t, map[int]int{http.StatusUnprocessableEntity: 5, http.StatusTooManyRequests: 7}, statusCounts)
 }
 
 func TestResponsesDoNotRevealAnAccount(t *testing.T) {
