@@ -91,6 +91,7 @@ func runServer(ctx context.Context, deps *platform.Dependencies, settings config
 	group.Go(func() error { return httpserver.Serve(ctx, metricsListener, registry.NewHandler(), options) })
 	group.Go(func() error {
 		<-ctx.Done()
+		deps.Logger.Info("stopping")
 		stopCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), settings.ShutdownTimeout)
 		defer cancel()
 		return application.Stop(stopCtx)

@@ -54,3 +54,22 @@ func TestAbandonedEditIsPurgedAndTheMemoryKeepsItsFiles(t *testing.T) {
 	assert.Len(t, f.server.Blobs.ListKeys(), 1)
 	assert.Equal(t, committed.Plaintext, f.fetchURL(memory.Media[0].URL).Body)
 }
+
+func TestPurgeRacingAConfirmNeverTakesTheFileOfAScheduledMemory(t *testing.T) {
+	f := newFixture(t)
+	for range 10 {
+		sender, photo := newSender(f.server), f.newPhoto()
+		memoryID := sender.createDraft(photo)
+		f.server.Clock.Advance(idleTimeout)
+
+		var confirmation *testkit.Response
+		testkit.RunConcurrently(func() { confirmation = sender.ConfirmMemory(memoryID, testkit.ShortRangeDate) }, f.runMaintenance)
+
+		if confirmation.Status == http.StatusOK {
+			assert.Equal(t, photo.Plaintext, f.fetchURL(sender.GetMemory(memoryID).Media[0].URL).Body)
+		} else {
+			confirmation.RequireProblem(api.ProblemCodeNotFound)
+			assert.Equal(t, balance{short: 3}, sender.getBalance())
+		}
+	}
+}

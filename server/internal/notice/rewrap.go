@@ -21,7 +21,7 @@ type queuedJob struct {
 }
 
 // RewrapQueued wraps each unsent notice again under the keyring's current secret. remainingCount is
-// the number that the keyring cannot unwrap.
+// the number that the keyring cannot unwrap. A rewrapped email gets a new Message-ID.
 func RewrapQueued(ctx context.Context, deps *platform.Dependencies) (rewrappedCount, remainingCount int, err error) {
 	rows, err := deps.Pool.Query(ctx, selectOutdatedJobs, sendArgs{}.Kind(), deps.Keyring.CurrentKeyID())
 	if err != nil {

@@ -97,6 +97,11 @@ func (p *Process) Kill() {
 	_ = p.Wait()
 }
 
+// HasLogged reports whether the process has logged an entry with this message.
+func (p *Process) HasLogged(message string) bool {
+	return bytes.Contains(p.readLog(), fmt.Appendf(nil, `"msg":%q`, message))
+}
+
 func (p *Process) readLog() []byte {
 	log, _ := os.ReadFile(p.logPath)
 	return log
