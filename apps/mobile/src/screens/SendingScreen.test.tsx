@@ -72,15 +72,30 @@ test('a scheduled memory gets its stamp, and its draft is deleted', async () => 
 test('a cancel aborts the upload and keeps the draft', async () => {
   const { submit, getDraft, getCurrentRoute } = await startSending();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Cancel upload' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Cancel upload', disabled: false }));
 
   expect(submit.context.signal.aborted).toBe(true);
   expect(getCurrentRoute()?.name).toBe(PREVIOUS_ROUTE);
   expect(getDraft()).toBeDefined();
 });
 
+test('the screen stays on during the upload', async () => {
+  const { services } = await startSending();
+
+  expect(services.wakeLock.holderCount).toBe(1);
+});
+
+test('the screen may lock once the memory is scheduled', async () => {
+  const { services, submit } = await startSending();
+
+  await act(async () => submit.resolve(buildScheduledMemory()));
+
+  await waitFor(() => expect(services.wakeLock.holderCount).toBe(0));
+});
+
 test('the commit cannot be cancelled', async () => {
   const { submit } = await startSending();
+  await screen.findByRole('button', { name: 'Cancel upload', disabled: false });
 
   act(() => submit.context.onCommit());
 

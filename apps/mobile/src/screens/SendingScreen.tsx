@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useLovedOne } from '../api/lovedOnes';
-import { Button, Screen, showToast, Sky } from '../components';
+import { Screen, showToast, Sky } from '../components';
 import { useDraftStore } from '../features/drafts/useDraftStore';
 import { AddressedEnvelope } from '../features/schedule/AddressedEnvelope';
+import { CancelUploadButton } from '../features/schedule/CancelUploadButton';
 import { SendingDone } from '../features/schedule/SendingDone';
 import { SendingFailure } from '../features/schedule/SendingFailure';
 import { SendingStatus } from '../features/schedule/SendingStatus';
@@ -51,12 +52,7 @@ export function SendingScreen({ navigation, route }: ScreenProps<'Sending'>): Re
         message={t('sending.uploadingMessage')}
         detail={<UploadMeter progress={progress} isCommitting={!isUploading} />}
       >
-        <Button
-          variant="outline"
-          label={t('sending.cancel')}
-          disabled={!isUploading}
-          onPress={navigation.goBack}
-        />
+        <CancelUploadButton disabled={!isUploading} onPress={navigation.goBack} />
       </SendingStatus>
     );
   }

@@ -20,4 +20,6 @@ export type { Services } from './services';
 export { ServicesProvider, useServices } from './ServicesProvider';
 export type { Share } from './share';
 export type { KeyValueStorage, SecureStorage } from './storage';
+export { useWakeLock } from './useWakeLock';
 export type { VideoPlayer, VideoPlayerProps } from './videoPlayer';
+export type { WakeLock } from './wakeLock';

@@ -15,6 +15,7 @@ import type { Recorder } from './recorder';
 import type { Share } from './share';
 import type { KeyValueStorage, SecureStorage } from './storage';
 import type { VideoPlayer } from './videoPlayer';
+import type { WakeLock } from './wakeLock';
 
 /** The device features that an entry point hands to `App`. */
 export interface Services {
@@ -33,6 +34,7 @@ export interface Services {
   secureStorage: SecureStorage;
   share: Share;
   storage: KeyValueStorage;
+  wakeLock: WakeLock;
   DateTimePicker: DateTimePicker;
   Editor: EditorComponent;
   VideoPlayer: VideoPlayer;

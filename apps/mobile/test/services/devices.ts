@@ -2,6 +2,7 @@ import type { ImageEncoder } from '../../src/services/imageEncoder';
 import type { NetworkStatus } from '../../src/services/network';
 import type { RecordedFile, Recorder, RecorderListener } from '../../src/services/recorder';
 import type { KeyValueStorage } from '../../src/services/storage';
+import type { WakeLock } from '../../src/services/wakeLock';
 import { buildMp4 } from '../media/mp4';
 import type { MemoryFiles } from './MemoryFiles';
 
@@ -50,5 +51,14 @@ export class FakeNetwork implements NetworkStatus {
   setOnline(isOnline: boolean): void {
     this.isOnline = isOnline;
     this.listeners.forEach((listener) => listener(isOnline));
+  }
+}
+
+export class FakeWakeLock implements WakeLock {
+  holderCount = 0;
+
+  acquire(): () => void {
+    this.holderCount += 1;
+    return () => void (this.holderCount -= 1);
   }
 }

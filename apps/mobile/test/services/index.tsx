@@ -4,7 +4,13 @@ import { TextInput, View } from 'react-native';
 import { createFakeBilling } from '../../dev/billing.fake';
 import type { DateTimePickerProps, Services, VideoPlayerProps } from '../../src/services';
 import { FakeEditor } from '../FakeEditor';
-import { createCopyingEncoder, createMemoryStorage, FakeNetwork, FakeRecorder } from './devices';
+import {
+  createCopyingEncoder,
+  createMemoryStorage,
+  FakeNetwork,
+  FakeRecorder,
+  FakeWakeLock,
+} from './devices';
 import { MemoryFiles } from './MemoryFiles';
 import { nodeCipher } from './nodeCipher';
 
@@ -12,6 +18,7 @@ export interface MemoryServices extends Services {
   files: MemoryFiles;
   network: FakeNetwork;
   recorder: FakeRecorder;
+  wakeLock: FakeWakeLock;
 }
 
 /** A test picks a value with `fireEvent.changeText`. */
@@ -57,6 +64,7 @@ export function createMemoryServices(overrides: Partial<Services> = {}): MemoryS
     secureStorage: createMemoryStorage(),
     share: { shareText: jest.fn(async () => undefined) },
     storage: createMemoryStorage(),
+    wakeLock: new FakeWakeLock(),
     DateTimePicker: FakeDateTimePicker,
     Editor: FakeEditor,
     VideoPlayer: FakeVideoPlayer,

@@ -1,4 +1,4 @@
-import type { NetworkStatus, Services, Share } from '../../../src/services';
+import type { NetworkStatus, Services, Share, WakeLock } from '../../../src/services';
 import type { Billing } from '../../../src/services/billing';
 import { PreviewEditor } from '../editor/PreviewEditor';
 import { createHtmlAudioPlayer } from './audioPlayer';
@@ -29,6 +29,9 @@ const clipboardShare: Share = {
   shareText: ({ message }) => navigator.clipboard.writeText(message),
 };
 
+/** A browser keeps recording and uploading while the display sleeps. */
+const noopWakeLock: WakeLock = { acquire: () => () => undefined };
+
 interface PreviewOptions {
   apiUrl: string;
   billing: Billing;
@@ -51,6 +54,7 @@ export function createPreviewServices({ apiUrl, billing }: PreviewOptions): Serv
     secureStorage: createLocalStorage('secure:'),
     share: clipboardShare,
     storage: createLocalStorage('storage:'),
+    wakeLock: noopWakeLock,
     DateTimePicker: HtmlDateTimePicker,
     Editor: PreviewEditor,
     VideoPlayer: HtmlVideoPlayer,

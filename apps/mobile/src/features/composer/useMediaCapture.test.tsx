@@ -148,6 +148,14 @@ describe('voice', () => {
     expect(services.audioPlayer.stop).toHaveBeenCalled();
   });
 
+  test('the screen stays on during a recording', async () => {
+    const { services } = await renderComposer();
+
+    await recordFor(services, 1_000);
+
+    expect(services.wakeLock.holderCount).toBe(1);
+  });
+
   test('an interrupted recording is kept', async () => {
     const { services } = await renderComposer();
     await recordFor(services, 12_000);

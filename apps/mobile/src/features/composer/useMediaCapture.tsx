@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, Button, Dialog } from '../../components';
 import { expireToast } from '../../components/toastStore';
-import { DeviceError, type PickRequest } from '../../services';
+import { DeviceError, useWakeLock, type PickRequest } from '../../services';
 import { describeDeviceFailure, type MediaProblem } from './mediaProblems';
 import { RecorderSheet } from './RecorderSheet';
 import { useMediaImport, type ImportProgress } from './useMediaImport';
@@ -32,6 +32,7 @@ export function useMediaCapture(draftId: string): MediaCapture {
   const { runWithPermission, showDenied, dialog: permissionDialog } = usePermissionGate();
   const [problem, setProblem] = useState<MediaProblem>();
   const [isVideoSheetOpen, setIsVideoSheetOpen] = useState(false);
+  useWakeLock(voice.meter !== undefined || mediaImport.progress !== undefined);
 
   function openPicker(kind: PickRequest['kind'], source: PickRequest['source']): void {
     mediaImport

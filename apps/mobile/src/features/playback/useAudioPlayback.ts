@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 
-import { useServices, type Playback } from '../../services';
+import { useServices, useWakeLock, type Playback } from '../../services';
 
 type PlaybackStatus = 'idle' | 'loading' | 'playing' | 'paused' | 'failed';
 
@@ -20,6 +20,7 @@ export function useAudioPlayback(uri: string | undefined): AudioPlayback {
   const [positionMs, setPositionMs] = useState(0);
   /** Resolves to null when loading failed. */
   const playbackRef = useRef<Promise<Playback | null> | null>(null);
+  useWakeLock(status === 'playing');
 
   useFocusEffect(
     useCallback(() => () => void playbackRef.current?.then((playback) => playback?.stop()), []),

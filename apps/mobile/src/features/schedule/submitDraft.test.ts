@@ -63,6 +63,14 @@ describe('a new memory', () => {
     expect(listBodies(CONFIRM)).toEqual([SCHEDULE]);
   });
 
+  test('is confirmed only at the revision that it created', async () => {
+    api.routes[CREATE] = { status: 'draft', uploads: [], revision: 'created' };
+
+    await runSubmit();
+
+    expect(listBodies(CONFIRM)).toMatchObject([{ revision: 'created' }]);
+  });
+
   test('is sent with a pasted title cleaned up', async () => {
     await runSubmit({ title: '\ufeff Boots\u00a0 in bed ' });
 
@@ -132,6 +140,14 @@ describe('an edit', () => {
 
     expect(listBodies(STAGE)).toMatchObject([{ media: [{ id: photo.id }, { type: 'thumbnail' }] }]);
     expect(listBodies(UPDATE)).toMatchObject([{ content: { mediaIds: [photo.id, 'stored'] } }]);
+  });
+
+  test('replaces only the revision that it read', async () => {
+    api.routes[READ] = buildScheduledMemory({ revision: 'read' });
+
+    await runSubmit({ serverState: 'scheduled', title: 'Newer' });
+
+    expect(listBodies(UPDATE)).toMatchObject([{ revision: 'read' }]);
   });
 
   test('that only reorders photos is saved', async () => {

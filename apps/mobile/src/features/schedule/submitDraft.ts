@@ -97,7 +97,7 @@ async function replaceContent(
     mediaIds: media.map(({ id }) => id),
   };
   beginCommit(context);
-  return updateMemory({ memoryId: memory.id, content });
+  return updateMemory({ memoryId: memory.id, content, revision: memory.revision });
 }
 
 /** Brings a confirmed memory in line with `draft`. Each step is skipped when it is already done. */
@@ -117,7 +117,8 @@ async function applyToConfirmedMemory(context: SubmitContext, draft: Draft): Pro
 
   beginCommit(context);
   if (memory.status === 'cancelled') {
-    return confirmMemory({ memoryId, ...requireField(draft, 'schedule'), reopen: true });
+    const { revision } = memory;
+    return confirmMemory({ memoryId, ...requireField(draft, 'schedule'), reopen: true, revision });
   }
   if (
     schedule &&
@@ -140,7 +141,7 @@ export async function submitDraft(context: SubmitContext, draft: Draft): Promise
 
   const media = draft.media.filter(isLocalMedia);
   await assertFilesExist(context, media);
-  const { status, uploads } = await createMemory(
+  const { status, uploads, revision } = await createMemory(
     {
       id: draft.memoryId,
       lovedOneId: requireField(draft, 'lovedOneId'),
@@ -157,5 +158,5 @@ export async function submitDraft(context: SubmitContext, draft: Draft): Promise
 
   await uploadFiles(context, draft.memoryId, media, uploads);
   beginCommit(context);
-  return confirmMemory({ memoryId: draft.memoryId, ...requireField(draft, 'schedule') });
+  return confirmMemory({ memoryId: draft.memoryId, ...requireField(draft, 'schedule'), revision });
 }

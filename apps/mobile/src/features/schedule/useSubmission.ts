@@ -6,7 +6,7 @@ import { cacheChangedMemory } from '../../api/memoryMutations';
 import { invalidateQueries, queryKeys } from '../../api/queryKeys';
 import type { Memory } from '../../api/types';
 import type { UploadProgress } from '../../media';
-import { useServices } from '../../services';
+import { useServices, useWakeLock } from '../../services';
 import { useDraftStore } from '../drafts/useDraftStore';
 import { submitDraft } from './submitDraft';
 
@@ -33,6 +33,8 @@ export function useSubmission(draftId: string): Submission {
   const [progress] = useState(() =>
     createStore<UploadProgress>(() => ({ sentBytes: 0, totalBytes: 0 })),
   );
+
+  useWakeLock(state.phase === 'uploading' || state.phase === 'committing');
 
   useEffect(() => {
     const controller = new AbortController();

@@ -17,6 +17,7 @@ import { createNativeRecorder } from './recorder';
 import { createKeychainStorage } from './secureStorage';
 import { nativeShare } from './share';
 import { createNativeStorage } from './storage';
+import { createNativeWakeLock } from './wakeLock';
 
 export function createNativeServices(billing: Billing): Services {
   const configuration = readNativeConfiguration();
@@ -37,6 +38,7 @@ export function createNativeServices(billing: Billing): Services {
     secureStorage: createKeychainStorage(storage),
     share: nativeShare,
     storage,
+    wakeLock: createNativeWakeLock(),
     DateTimePicker: NativeDateTimePicker,
     Editor: LazyEditor,
     VideoPlayer: LazyVideoPlayer,
