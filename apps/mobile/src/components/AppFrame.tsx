@@ -2,12 +2,12 @@ import { spacing } from '@yearpost/theme';
 import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsOnline } from '../api/connectivity';
 import { useTheme } from '../theme';
 import { Icon } from './Icon';
+import { OverlayHost } from './Overlay';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
@@ -52,7 +52,7 @@ export function AppFrame({ children }: PropsWithChildren): ReactElement {
       )}
       <SafeAreaInsetsContext.Provider value={insets}>
         <View style={styles.fill}>
-          <Portal.Host>{children}</Portal.Host>
+          <OverlayHost>{children}</OverlayHost>
           <ToastHost />
         </View>
       </SafeAreaInsetsContext.Provider>

@@ -17,7 +17,7 @@ export const BUTTON_VARIANTS = {
   dangerText: { background: 'transparent', foreground: 'danger' },
 } satisfies Record<string, { background: ColorName; foreground: ColorName }>;
 
-export interface ButtonProps {
+interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof BUTTON_VARIANTS;

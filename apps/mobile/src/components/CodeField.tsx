@@ -11,7 +11,7 @@ import { Text } from './Text';
 export const CODE_LENGTH = 6;
 
 /** Returns the code in typed or pasted text, such as "123 456" or "Your code is 123456". */
-export function extractCode(text: string): string {
+function extractCode(text: string): string {
   const normalized = text.normalize('NFKC');
   const completeCode = /\b\d{3}[\s-]?\d{3}\b/.exec(normalized)?.[0];
   return (completeCode ?? normalized).replace(/\D/g, '').slice(0, CODE_LENGTH);

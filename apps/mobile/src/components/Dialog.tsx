@@ -1,12 +1,14 @@
 import { radii, spacing } from '@yearpost/theme';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useTheme, type Tone } from '../theme';
 import type { IconName } from './Icon';
 import { IconWell } from './IconWell';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 export interface DialogProps {
@@ -20,7 +22,12 @@ export interface DialogProps {
   children?: ReactNode;
 }
 
-export function Dialog({
+export function Dialog({ visible, ...props }: DialogProps): ReactElement | null {
+  if (!visible) return null;
+  return <Overlay>{(isOpen) => <DialogContent {...props} visible={isOpen} />}</Overlay>;
+}
+
+function DialogContent({
   visible,
   title,
   message,
@@ -28,40 +35,42 @@ export function Dialog({
   tone,
   onDismiss,
   children,
-}: DialogProps): ReactElement | null {
+}: DialogProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  // Portals stack in mount order. Mounting on demand puts the dialog above an open sheet.
-  if (!visible) return null;
+  // PaperProvider replaces the animation scale of a custom theme with 1.
+  const animation = { scale: useReducedMotion() ? 0 : 1 };
+  // Paper's Modal fades in only when `visible` changes after it has mounted.
+  const [isMounted, setIsMounted] = useState(false);
+  useEffect(() => setIsMounted(true), []);
   return (
-    <Portal>
-      <Modal
-        visible
-        onDismiss={onDismiss}
-        overlayAccessibilityLabel={t('dismiss')}
-        contentContainerStyle={[styles.dialog, { backgroundColor: colors.surface }]}
+    <Modal
+      visible={visible && isMounted}
+      theme={{ animation }}
+      onDismiss={onDismiss}
+      overlayAccessibilityLabel={t('dismiss')}
+      contentContainerStyle={[styles.dialog, { backgroundColor: colors.surface }]}
+    >
+      <ScrollView
+        role="dialog"
+        aria-label={title}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
       >
-        <ScrollView
-          role="dialog"
-          aria-label={title}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
-          <View style={styles.text}>
-            {icon && <IconWell icon={icon} tone={tone} size={56} />}
-            <Text role="heading" variant="title" align="center" style={styles.line}>
-              {title}
+        <View style={styles.text}>
+          {icon && <IconWell icon={icon} tone={tone} size={56} />}
+          <Text role="heading" variant="title" align="center" style={styles.line}>
+            {title}
+          </Text>
+          {message ? (
+            <Text color="textMuted" align="center" style={styles.line}>
+              {message}
             </Text>
-            {message ? (
-              <Text color="textMuted" align="center" style={styles.line}>
-                {message}
-              </Text>
-            ) : null}
-          </View>
-          {children}
-        </ScrollView>
-      </Modal>
-    </Portal>
+          ) : null}
+        </View>
+        {children}
+      </ScrollView>
+    </Modal>
   );
 }
 

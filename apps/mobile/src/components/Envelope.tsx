@@ -1,6 +1,6 @@
 import { skyColors } from '@yearpost/theme';
 import type { ReactElement } from 'react';
-import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+import { Circle, G, Path, Rect } from 'react-native-svg';
 
 export const ENVELOPE_WIDTH = 72;
 export const ENVELOPE_HEIGHT = 50;
@@ -20,18 +20,5 @@ export function EnvelopeShape(): ReactElement {
       />
       <Circle cx={36} cy={29} r={7.5} fill={skyColors.horizon} />
     </G>
-  );
-}
-
-export function Envelope({ width = ENVELOPE_WIDTH }: { width?: number }): ReactElement {
-  return (
-    <Svg
-      aria-hidden
-      width={width}
-      height={(width * ENVELOPE_HEIGHT) / ENVELOPE_WIDTH}
-      viewBox={`0 0 ${ENVELOPE_WIDTH} ${ENVELOPE_HEIGHT}`}
-    >
-      <EnvelopeShape />
-    </Svg>
   );
 }

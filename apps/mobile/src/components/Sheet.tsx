@@ -1,13 +1,14 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { durations, radii, spacing } from '@yearpost/theme';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../theme';
 import { IconButton } from './IconButton';
+import { EXIT_DURATION_MS, Overlay } from './Overlay';
 import { Text } from './Text';
 
 export interface SheetProps {
@@ -25,23 +26,21 @@ const ANIMATION = { duration: durations.slow };
 /** A bottom sheet that fits its content and scrolls when the content is taller than the screen. */
 export function Sheet({ visible, ...props }: SheetProps): ReactElement | null {
   if (!visible) return null;
-  return (
-    <Portal>
-      <SheetContent {...props} />
-    </Portal>
-  );
+  return <Overlay>{(isOpen) => <SheetContent {...props} isOpen={isOpen} />}</Overlay>;
 }
 
 function SheetContent({
+  isOpen,
   title,
   onDismiss,
   footer,
   children,
-}: Omit<SheetProps, 'visible'>): ReactElement {
+}: Omit<SheetProps, 'visible'> & { isOpen: boolean }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
+  const [swipeDownCount, setSwipeDownCount] = useState(0);
 
   // Back handlers run newest first. Subscribing only once lets a later dialog take precedence.
   const onDismissRef = useRef(onDismiss);
@@ -51,18 +50,30 @@ function SheetContent({
 
   useEffect(() => Keyboard.dismiss(), []);
   useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
+    if (Platform.OS !== 'android' || !isOpen) return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onDismissRef.current();
       return true;
     });
     return () => subscription.remove();
-  }, []);
+  }, [isOpen]);
 
-  function handleSwipeDown(): void {
+  useEffect(() => {
+    if (!isOpen) {
+      sheetRef.current?.close({ duration: EXIT_DURATION_MS });
+      return undefined;
+    }
+    if (swipeDownCount === 0) return undefined;
+    // The parent may keep the sheet open after a swipe, for example to ask about unsaved text.
+    // If it closes the sheet, `isOpen` changes before this timer fires.
+    const timer = setTimeout(() => sheetRef.current?.expand());
+    return () => clearTimeout(timer);
+  }, [isOpen, swipeDownCount]);
+
+  function handleClose(): void {
+    if (!isOpen) return;
     onDismiss();
-    // The parent may keep the sheet visible, for example to ask about unsaved text.
-    sheetRef.current?.expand();
+    setSwipeDownCount((count) => count + 1);
   }
 
   return (
@@ -73,20 +84,14 @@ function SheetContent({
       onAccessibilityEscape={onDismiss}
       style={StyleSheet.absoluteFill}
     >
-      <Pressable
-        aria-hidden
-        role="none"
-        tabIndex={-1}
-        onPress={onDismiss}
-        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
-      />
+      <Backdrop isOpen={isOpen} onPress={onDismiss} />
       <BottomSheet
         ref={sheetRef}
         accessible={false}
         accessibilityRole="none"
         accessibilityLabel={null}
         enablePanDownToClose
-        onClose={handleSwipeDown}
+        onClose={handleClose}
         topInset={insets.top + spacing.xl}
         animationConfigs={ANIMATION}
         backgroundComponent={null}
@@ -110,6 +115,26 @@ function SheetContent({
         </BottomSheetScrollView>
       </BottomSheet>
     </View>
+  );
+}
+
+function Backdrop({ isOpen, onPress }: { isOpen: boolean; onPress: () => void }): ReactElement {
+  const { colors } = useTheme();
+  const opacity = useSharedValue(0);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.value }), [opacity]);
+  useEffect(() => {
+    opacity.value = withTiming(isOpen ? 1 : 0, { duration: EXIT_DURATION_MS });
+  }, [isOpen, opacity]);
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
+      <Pressable
+        aria-hidden
+        role="none"
+        tabIndex={-1}
+        onPress={onPress}
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+      />
+    </Animated.View>
   );
 }
 

@@ -6,7 +6,7 @@ import { useTheme } from '../theme';
 
 export const MAX_FONT_SCALE = 2;
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'left' | 'center' | 'right';

@@ -1,8 +1,10 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 import { renderWithProviders } from '../../test/render';
 import { ActionSheet, ConfirmDialog, Sheet, showToast, Text } from '.';
+import { EXIT_DURATION_MS } from './Overlay';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -22,6 +24,64 @@ describe('Sheet', () => {
 
     expect(isHandled).toBe(true);
     expect(onDismiss).toHaveBeenCalledTimes(1);
+  });
+
+  it('hides the screen behind it from TalkBack', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+
+    await renderWithProviders(
+      <>
+        <Text>Screen</Text>
+        <Sheet visible title="Birthday" onDismiss={jest.fn()}>
+          <Text>Content</Text>
+        </Sheet>
+      </>,
+    );
+
+    expect(screen.queryByText('Screen')).toBeNull();
+  });
+});
+
+describe('a closing sheet', () => {
+  const WITH_HIDDEN = { includeHiddenElements: true };
+
+  function SheetOwner() {
+    const [isOpen, setIsOpen] = useState(true);
+    return (
+      isOpen && (
+        <Sheet visible title="Birthday" onDismiss={() => setIsOpen(false)}>
+          <Text>Content</Text>
+        </Sheet>
+      )
+    );
+  }
+
+  async function closeSheet(): Promise<void> {
+    await renderWithProviders(<SheetOwner />);
+    jest.useFakeTimers();
+    fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+  }
+
+  afterEach(() => jest.useRealTimers());
+
+  it('stays mounted for the exit animation', async () => {
+    await closeSheet();
+
+    expect(screen.getByText('Content', WITH_HIDDEN)).toBeOnTheScreen();
+  });
+
+  it('is hidden from screen readers', async () => {
+    await closeSheet();
+
+    expect(screen.queryByText('Content')).toBeNull();
+  });
+
+  it('unmounts after the exit animation', async () => {
+    await closeSheet();
+
+    act(() => jest.advanceTimersByTime(EXIT_DURATION_MS));
+
+    expect(screen.queryByText('Content', WITH_HIDDEN)).toBeNull();
   });
 });
 

@@ -2,7 +2,6 @@ import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ioni
 import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { StatusBar } from 'react-native';
 import { PaperProvider, type ProviderProps } from 'react-native-paper';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { createPaperTheme } from './libraryThemes';
 import { useTheme } from './useTheme';
@@ -15,8 +14,7 @@ const PAPER_SETTINGS: ProviderProps['settings'] = {
 
 export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
   const theme = useTheme();
-  const reduceMotion = useReducedMotion();
-  const paperTheme = useMemo(() => createPaperTheme(theme, reduceMotion), [theme, reduceMotion]);
+  const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
   return (
     <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
       <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />

@@ -1,3 +1,3 @@
-export { useAppearanceStore, type Appearance } from './appearanceStore';
+export { useAppearanceStore } from './appearanceStore';
 export { TONES, useToneColors, type Tone } from './tones';
-export { useTheme, type Theme } from './useTheme';
+export { useTheme } from './useTheme';

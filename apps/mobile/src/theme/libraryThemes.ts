@@ -1,6 +1,6 @@
 import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
 import { typography, type TextVariant } from '@yearpost/theme';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, type ProviderProps } from 'react-native-paper';
 
 import type { Theme } from './useTheme';
 
@@ -32,11 +32,12 @@ const PAPER_FONTS = configureFonts({
   ),
 });
 
-export function createPaperTheme({ colors, isDark }: Theme, reduceMotion: boolean): MD3Theme {
+// PaperProvider fills in its defaults. Importing MD3LightTheme would bundle all of Paper, because
+// Paper's Babel plugin has no mapping for it.
+export function createPaperTheme({ colors, isDark }: Theme): ProviderProps['theme'] {
   return {
-    ...(isDark ? MD3DarkTheme : MD3LightTheme),
+    dark: isDark,
     fonts: PAPER_FONTS,
-    animation: { scale: reduceMotion ? 0 : 1 },
     colors: {
       primary: colors.primary,
       onPrimary: colors.onPrimary,
