@@ -18,9 +18,11 @@ const DATE_STYLES = {
 // Constructing an Intl.DateTimeFormat is slow on Hermes, and lists format many dates.
 const formatterCache = new Map<string, Intl.DateTimeFormat>();
 
-function getFormatter(options: Intl.DateTimeFormatOptions, locale?: string): Intl.DateTimeFormat {
-  const key = JSON.stringify([locale, options]);
-  const formatter = formatterCache.get(key) ?? new Intl.DateTimeFormat(locale, options);
+// Only UTC is safe: Hermes throws for a zone name that the OS lacks, such as Europe/Kyiv.
+function getFormatter(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
+  const key = JSON.stringify(options);
+  const formatter =
+    formatterCache.get(key) ?? new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });
   formatterCache.set(key, formatter);
   return formatter;
 }
@@ -37,47 +39,35 @@ export function getDeviceTimeZone(): string {
   return new Intl.DateTimeFormat().resolvedOptions().timeZone;
 }
 
-/** Returns the wall-clock time of `instant` in `timeZone`, which defaults to the device's. */
-export function toLocalDateTime(instant: Date, timeZone?: string): string {
-  if (timeZone === undefined) {
-    const offsetMs = instant.getTimezoneOffset() * 60_000;
-    return new Date(instant.getTime() - offsetMs).toISOString().slice(0, 16);
-  }
-  const text = getFormatter(
-    {
-      timeZone,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-      hour: '2-digit',
-      minute: '2-digit',
-      hour12: false,
-    },
-    'en-GB',
-  ).format(instant);
-  const [day, month, year, hour, minute] = text.match(/\d+/g) ?? [];
-  return `${year}-${month}-${day}T${padTwoDigits(Number(hour) % 24)}:${minute}`;
+/** Returns the wall-clock time of `instant` in the device's time zone. */
+export function toLocalDateTime(instant: Date): string {
+  const offsetMs = instant.getTimezoneOffset() * 60_000;
+  return new Date(instant.getTime() - offsetMs).toISOString().slice(0, 16);
 }
 
 export function formatDate(local: string, style: keyof typeof DATE_STYLES = 'medium'): string {
-  return getFormatter({ ...DATE_STYLES[style], timeZone: 'UTC' }).format(parseAsUtc(local));
+  return getFormatter(DATE_STYLES[style]).format(parseAsUtc(local));
 }
 
 export function formatTime(local: string): string {
-  return getFormatter({ timeStyle: 'short', timeZone: 'UTC' }).format(parseAsUtc(local));
+  return getFormatter({ timeStyle: 'short' }).format(parseAsUtc(local));
 }
 
-export function formatDateTime(local: string): string {
+function formatDateTime(local: string): string {
   return i18n.t('time.dateTime', { date: formatDate(local), time: formatTime(local) });
 }
 
-/** Formats an RFC 3339 timestamp in `timeZone`, which defaults to the device's. */
-export function formatInstant(timestamp: string, timeZone?: string): string {
-  return formatDateTime(toLocalDateTime(new Date(timestamp), timeZone));
+/** Formats an RFC 3339 timestamp in the device's time zone. */
+export function formatInstant(timestamp: string): string {
+  return formatDateTime(toLocalDateTime(new Date(timestamp)));
 }
 
-/** Formats `Europe/Berlin` as "Berlin time". */
+/** Formats `Europe/Berlin` as "Berlin time", and `Etc/GMT-2` as "GMT+2". */
 export function formatTimeZone(timeZone: string): string {
+  // The names under Etc/ have the POSIX sign, which is the inverse of the usual one.
+  if (timeZone.startsWith('Etc/')) {
+    return timeZone.slice('Etc/'.length).replace(/[+-]/, (sign) => (sign === '+' ? '-' : '+'));
+  }
   const city = timeZone.slice(timeZone.lastIndexOf('/') + 1).replace(/_/g, ' ');
   return timeZone.includes('/') ? i18n.t('time.zone', { city }) : city;
 }
@@ -89,7 +79,7 @@ export function formatDuration(seconds: number): string {
 }
 
 /** Counts calendar days from `fromLocal` to `toLocal`. */
-export function countDaysBetween(fromLocal: string, toLocal: string): number {
+function countDaysBetween(fromLocal: string, toLocal: string): number {
   const from = parseAsUtc(fromLocal.slice(0, 10));
   const to = parseAsUtc(toLocal.slice(0, 10));
   return (to.getTime() - from.getTime()) / DAY_MS;
