@@ -6,8 +6,10 @@ import { name as appName } from './app.json';
 import { App } from './src/App';
 import { createNativeServices } from './src/services/native';
 import { unavailableBilling } from './src/services/native/billing';
+import { syncNativeAppearance } from './src/theme/syncNativeAppearance';
 
 const services = createNativeServices(unavailableBilling);
+syncNativeAppearance();
 
 function ReleaseApp() {
   return <App services={services} />;

@@ -5,10 +5,12 @@ import { AppRegistry } from 'react-native';
 
 import { name as appName } from '../app.json';
 import { createNativeServices } from '../src/services/native';
+import { syncNativeAppearance } from '../src/theme/syncNativeAppearance';
 import { DevApp } from './DevApp';
 import { sandboxBilling } from './SandboxSheet';
 
 const services = createNativeServices(sandboxBilling);
+syncNativeAppearance();
 
 function DebugApp() {
   return <DevApp services={services} />;
