@@ -28,17 +28,23 @@ const LARGE_TEXT: Variant = {
 const DESKTOP: Variant = { name: 'desktop', viewport: { width: 1280, height: 860 } };
 const LAYOUT_DELAY_MS = 350;
 
+/** A browser reports a new size or color scheme with its next frame, which is late under load. */
+async function waitForLayout(page: Page): Promise<void> {
+  await page.screenshot({ clip: { x: 0, y: 0, width: 1, height: 1 } });
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+}
+
 /** Returns a function that undoes the variant's text scaling. */
 async function applyVariant(page: Page, variant: Variant): Promise<() => Promise<void>> {
   const { viewport, colorScheme = 'light', fontScale } = variant;
   if (fontScale) await setFontScale(page, fontScale);
   await page.emulateMedia({ colorScheme });
   await page.setViewportSize(viewport);
-  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  await waitForLayout(page);
   if (!fontScale) return async () => undefined;
 
   const restoreText = await scaleText(page, fontScale);
-  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  await waitForLayout(page);
   return async () => {
     await restoreText();
     await setFontScale(page, 1);
