@@ -42,7 +42,7 @@ export function listFiles({ id, file, thumbnail }: LocalMedia): IdentifiedFile[]
 }
 
 /** Returns every path that the item occupies. */
-export function listPaths(media: LocalMedia): string[] {
+function listPaths(media: LocalMedia): string[] {
   return listFiles(media).flatMap(({ file: { path, redactionsPath } }) =>
     redactionsPath ? [path, redactionsPath] : [path],
   );

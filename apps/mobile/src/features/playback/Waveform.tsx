@@ -10,7 +10,7 @@ const MIN_BAR_HEIGHT = 4;
 const MAX_BAR_HEIGHT = 28;
 
 /** Returns `barCount` values from 0 to 1, scaled so that the loudest level is 1. */
-export function resampleLevels(levels: number[], barCount: number): number[] {
+function resampleLevels(levels: number[], barCount: number): number[] {
   const peak = Math.max(1, ...levels);
   return Array.from({ length: barCount }, (_unused, index) => {
     const start = Math.floor((index * levels.length) / barCount);

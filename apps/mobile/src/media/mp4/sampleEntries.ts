@@ -4,7 +4,7 @@ import { readObjectType } from './decoderConfigurations';
 
 /** `stsd` and `dref` have a version, flags and an entry count before their entries. */
 export const ENTRY_LIST_FIELDS_SIZE = 8;
-export const VIDEO_FIELDS_SIZE = 78;
+const VIDEO_FIELDS_SIZE = 78;
 const AUDIO_FIELDS_SIZE_BY_VERSION = [28, 44, 64];
 
 /** Still-image codecs such as Motion JPEG are absent, because each frame can hold EXIF data. */
