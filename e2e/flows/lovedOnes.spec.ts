@@ -50,6 +50,15 @@ test('pasted details are saved in normalized form', async ({ page, account }) =>
   });
 });
 
+test('a misspelt email domain gets a suggestion', async ({ page, account }) => {
+  await openLovedOnes(page, account);
+  await startAdding(page, 'Add by hand');
+
+  await getField(page, 'Email').fill('lise@gmial.com');
+
+  await expect(page.getByText('Did you mean gmail.com?')).toBeVisible();
+});
+
 test('a new trusted contact is told about the role', async ({ page, account, server }) => {
   await openLovedOnes(page, account);
   await startAdding(page, 'Add a young child');

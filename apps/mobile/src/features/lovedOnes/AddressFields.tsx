@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EMAIL_INPUT_PROPS, FormTextField } from '../../components';
 import { useServices } from '../../services';
+import { suggestEmailDomain } from '../../validation/emailTypo';
 import type { AddressValues } from './addressRules';
 import { formatPhoneNumber, isSmsSupported, normalizePhoneNumber } from './phoneNumber';
 
@@ -12,6 +13,8 @@ export function AddressFields({ hasEmailField = true }: { hasEmailField?: boolea
   const { t } = useTranslation('lovedOnes');
   const { region } = useServices().configuration;
   const { control, setFocus } = useFormContext<AddressValues>();
+  // A misspelt domain would show only years later, or would reach a stranger.
+  const domain = suggestEmailDomain(useWatch({ control, name: 'email' }));
   const mobileE164 = normalizePhoneNumber(useWatch({ control, name: 'mobile' }), region);
 
   // The hint repeats the number in international form, which reveals a wrongly assumed country.
@@ -29,6 +32,7 @@ export function AddressFields({ hasEmailField = true }: { hasEmailField?: boolea
           name="email"
           deps={['mobile']}
           label={t('form.email')}
+          hint={domain && t('form.emailTypo', { domain })}
           {...EMAIL_INPUT_PROPS}
           autoComplete="off"
           enterKeyHint="next"

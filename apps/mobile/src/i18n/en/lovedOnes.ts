@@ -38,6 +38,7 @@ export const lovedOnes = {
     optional: 'Optional',
     email: 'Email',
     mobile: 'Mobile',
+    emailTypo: 'Check the spelling. Did you mean {{domain}}?',
     mobileHint: 'We send text messages in Europe only.',
     mobileEuropean: 'Texts go to {{number}}.',
     mobileElsewhere: 'We send text messages in Europe only, so {{number}} won’t get one.',
