@@ -121,5 +121,6 @@ test('a draft that cannot be opened', async ({ page, account }) => {
   await signIn(page, account);
   await selectTab(page, 'Drafts');
   await expect(page.getByText(/^One draft on this phone/)).toBeVisible();
+  await expect(page.getByText('No drafts')).toBeHidden();
   await capture(page, 'home-draft-unreadable');
 });

@@ -7,13 +7,6 @@ import type { Quote, RequestBody, ScheduleOptions } from './types';
 /** Options and quotes depend on the current time and balances, so none is reused. */
 const UNCACHED = { staleTime: 0, gcTime: 0 };
 
-export function quoteSchedule(
-  body: RequestBody<'quoteSchedule'>,
-  signal?: AbortSignal,
-): Promise<Quote> {
-  return callApi('post', '/schedule/quote', { body, signal });
-}
-
 /** The query is disabled while `body` is null. */
 export function useScheduleOptions(
   body: RequestBody<'listScheduleOptions'> | null,
@@ -32,6 +25,8 @@ export function useQuote(body: RequestBody<'quoteSchedule'> | null): UseQueryRes
   return useQuery({
     ...UNCACHED,
     queryKey: [...queryKeys.schedule, 'quote', body],
-    queryFn: body ? ({ signal }) => quoteSchedule(body, signal) : skipToken,
+    queryFn: body
+      ? ({ signal }) => callApi('post', '/schedule/quote', { body, signal })
+      : skipToken,
   });
 }

@@ -19,7 +19,6 @@ export type LovedOneInput = Schemas['LovedOneInput'];
 export type MediaDeclaration = Schemas['MediaDeclaration'];
 export type MediaItem = Schemas['MediaItem'];
 export type Memory = Schemas['Memory'];
-export type MemoryContent = Schemas['MemoryContent'];
 export type MemoryCounts = Schemas['MemoryCounts'];
 export type MemoryPage = Schemas['MemoryPage'];
 export type MemoryStatus = Schemas['MemoryStatus'];

@@ -20,6 +20,7 @@ import {
   SectionLabel,
 } from '../components';
 import { AuthHeading } from '../features/auth/AuthHeading';
+import { NAME_INPUT_PROPS } from '../features/settings/nameInputProps';
 import { nameSchema, normalizeLine } from '../validation/text';
 
 const formSchema = z.object({ displayName: nameSchema });
@@ -55,11 +56,7 @@ export function DisplayNameScreen(): ReactElement {
         control={control}
         name="displayName"
         label={t('displayName.label')}
-        autoComplete="name"
-        autoCapitalize="words"
-        autoCorrect={false}
-        autoFocus
-        enterKeyHint="done"
+        {...NAME_INPUT_PROPS}
         onSubmitEditing={() => submit()}
       />
       <FieldError message={updateUser.error ? getErrorText(updateUser.error) : undefined} />

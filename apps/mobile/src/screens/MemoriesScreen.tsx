@@ -17,6 +17,7 @@ export function MemoriesScreen({ navigation, route }: TabScreenProps<'Memories'>
   const tab = route.params?.view ?? 'scheduled';
   const list = useHomeList(tab);
   const { counts, unreadableDraftIds } = list;
+  const hasUnreadableDrafts = tab === 'drafts' && unreadableDraftIds.length > 0;
   const selectTab = (view: HomeTab): void => navigation.setParams({ view });
 
   const tabOptions = HOME_TABS.map((value) => {
@@ -37,9 +38,7 @@ export function MemoriesScreen({ navigation, route }: TabScreenProps<'Memories'>
         />
       )}
       {tab === 'scheduled' && <DetailsCheckPrompt />}
-      {tab === 'drafts' && unreadableDraftIds.length > 0 && (
-        <UnreadableDraftsNotice draftIds={unreadableDraftIds} />
-      )}
+      {hasUnreadableDrafts && <UnreadableDraftsNotice draftIds={unreadableDraftIds} />}
     </>
   );
 
@@ -55,7 +54,13 @@ export function MemoriesScreen({ navigation, route }: TabScreenProps<'Memories'>
         rows={list.rows}
         renderRow={(row) => <MemoryRowView row={row} />}
         header={header}
-        empty={<EmptyTab tab={tab} hasSentMemories={counts.delivered + counts.failed > 0} />}
+        empty={
+          hasUnreadableDrafts ? (
+            <></>
+          ) : (
+            <EmptyTab tab={tab} hasSentMemories={counts.delivered + counts.failed > 0} />
+          )
+        }
         skeletonLeading="stamp"
         onRefresh={list.refetchHeader}
       />

@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { useUpdateUser, useUser } from '../api/account';
 import { getFormErrorText } from '../api/errorText';
 import { Button, DiscardDialog, FormTextField, Header, Screen, showToast } from '../components';
+import { NAME_INPUT_PROPS } from '../features/settings/nameInputProps';
 import { useUnsavedChangesGuard } from '../navigation/useUnsavedChangesGuard';
 import { nameSchema } from '../validation/text';
 
@@ -41,11 +42,7 @@ export function SettingsNameScreen(): ReactElement {
         name="displayName"
         label={t('name.field')}
         hint={t('name.hint')}
-        autoComplete="name"
-        autoCapitalize="words"
-        autoCorrect={false}
-        autoFocus
-        enterKeyHint="done"
+        {...NAME_INPUT_PROPS}
         onSubmitEditing={() => submit()}
       />
       <DiscardDialog {...dialogProps} />

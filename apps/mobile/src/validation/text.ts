@@ -5,13 +5,9 @@ const MAX_NAME_LENGTH = 80;
 /** Soft hyphen, zero-width space, bidirectional controls, word joiner and byte order mark. */
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 
-export function removeInvisibleCharacters(text: string): string {
-  return text.replace(INVISIBLE_CHARACTERS, '');
-}
-
 /** Returns `text` as one trimmed line in NFC form, with single spaces. */
 export function normalizeLine(text: string): string {
-  return removeInvisibleCharacters(text).replace(/\s+/g, ' ').trim().normalize('NFC');
+  return text.replace(INVISIBLE_CHARACTERS, '').replace(/\s+/g, ' ').trim().normalize('NFC');
 }
 
 /** Counts code points, as the server does. */

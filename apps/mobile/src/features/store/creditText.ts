@@ -3,7 +3,7 @@ import i18next from 'i18next';
 import type { CreditKind, Credits } from '../../api/types';
 
 /** Returns text such as "3 short-range credits". */
-export function formatCreditCount(kind: CreditKind, count: number): string {
+function formatCreditCount(kind: CreditKind, count: number): string {
   return i18next.t(`store:credits.${kind}`, { count });
 }
 

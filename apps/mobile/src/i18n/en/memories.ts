@@ -118,7 +118,7 @@ export const memories = {
     safe: 'Nothing is lost. Check the details and send it again. It costs no credit.',
     retrying: 'Nothing is lost. We keep trying once a day, or you can send it again now for free.',
     corrected: 'Their details have changed since. Sending it again costs no credit.',
-    partial: 'You can send it to the addresses it hasn’t reached. It costs no credit.',
+    partial: 'Check the details, then send it to the addresses it missed. It costs no credit.',
     removed: '{{name}} is no longer among your loved ones, but you can still share the link.',
     checkDetails: 'Check their details',
     send: 'Send again',
