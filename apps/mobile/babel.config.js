@@ -5,4 +5,6 @@ module.exports = {
   presets: [['module:@react-native/babel-preset', { enableBabelRuntime: runtimeVersion }]],
   // zod needs the first plugin. The worklets plugin must stay last.
   plugins: ['@babel/plugin-transform-export-namespace-from', 'react-native-worklets/plugin'],
+  // Bundles only the Paper components that the app imports.
+  env: { production: { plugins: ['react-native-paper/babel'] } },
 };
