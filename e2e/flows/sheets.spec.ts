@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { getButton, openLovedOnes } from '../support/lovedOnes';
+import { getButton, getField, openLovedOnes } from '../support/lovedOnes';
 import { expect, test } from '../support/test';
 
 test.use({ contextOptions: { reducedMotion: 'no-preference' } });
@@ -18,6 +18,16 @@ test('a sheet is removed after its closing animation', async ({ page }) => {
   await getButton(page, 'Close').click();
 
   await expect(getSheet(page)).toHaveCount(0);
+});
+
+test('a dialog is removed after its closing animation', async ({ page }) => {
+  await getButton(page, 'Add by hand').click();
+  await getField(page, 'Name').fill('Mia');
+  await getButton(page, 'Back').click();
+
+  await getButton(page, 'Keep editing').click();
+
+  await expect(page.getByText('Discard your changes?')).toHaveCount(0);
 });
 
 test('a swipe down closes a sheet', async ({ page }) => {

@@ -9,7 +9,8 @@ export function findAppViolations(page: Page): Promise<string[]> {
     const CONTROL_ROLES = ['button', 'checkbox', 'link', 'radio', 'slider', 'switch', 'tab'];
     const CONTROLS = [
       NATIVE_CONTROLS,
-      '[tabindex="0"]',
+      // The focus traps of react-native-web's Modal have no role on purpose.
+      '[tabindex="0"]:not([role="none"], [role="presentation"])',
       ...CONTROL_ROLES.map((role) => `[role="${role}"]`),
     ].join();
 
