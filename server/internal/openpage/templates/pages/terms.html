@@ -32,7 +32,7 @@
   </ul>
 
   <h2>What we can’t promise</h2>
-  <p>Addresses change, and mail servers and carriers are outside our control. If a message fails for a passing reason, we try 5 more times. If it can’t be delivered, we email you, and you can correct the address and send it again without a new credit.</p>
+  <p>Addresses change, and mail servers and carriers are outside our control. If a message fails for a passing reason, we try 5 more times, and then once a day for 30 days if the fault is on our side. If it can’t be delivered, we email you, and you can correct the address and send it again without a new credit.</p>
   <p>Twenty-five years is a long time, and no service can guarantee that it will never be interrupted or end. Keep your own copy of what matters: every memory can be downloaded as ordinary files. Yearpost is not a will, and isn’t meant for legal notices or urgent messages.</p>
 
   <h2>Leaving</h2>
