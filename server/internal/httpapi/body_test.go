@@ -53,3 +53,13 @@ func TestSchemaErrorDoesNotQuoteTheRequest(t *testing.T) {
 	response.RequireProblem(api.ProblemCodeInvalidRequest)
 	require.NotContains(t, string(response.Body), password)
 }
+
+func TestCipherThatIsNotBase64IsRefused(t *testing.T) {
+	t.Parallel()
+	user := testkit.NewServer(t).NewUser()
+	body := map[string]any{"cipher": "not base64!", "key": ""}
+
+	response := user.Post("/memories", map[string]any{"id": uuid.New(), "lovedOneId": uuid.New(), "title": "Hello", "body": body, "media": []any{}})
+
+	response.RequireProblem(api.ProblemCodeInvalidRequest)
+}

@@ -18,7 +18,13 @@ func newRequestValidator(spec *openapi3.T) (gin.HandlerFunc, error) {
 		return nil, fmt.Errorf("route openapi.yaml: %w", err)
 	}
 	options := &ginmiddleware.Options{
-		Options: openapi3filter.Options{AuthenticationFunc: openapi3filter.NoopAuthenticationFunc},
+		Options: openapi3filter.Options{
+			AuthenticationFunc: openapi3filter.NoopAuthenticationFunc,
+			// Decoding checks base64 anyway, and the validator's regular expression is slow on a long text.
+			SchemaValidationOptions: []openapi3.SchemaValidationOption{
+				openapi3.WithStringFormatValidator("byte", openapi3.NewCallbackValidator(func(string) error { return nil })),
+			},
+		},
 	}
 	return func(c *gin.Context) {
 		if c.FullPath() == uploadRoute {
