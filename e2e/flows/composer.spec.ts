@@ -47,13 +47,13 @@ test(
   { tag: '@acceptance' },
   async ({ page }) => {
     await recordVoice(page, 890);
-    await expect(page.getByText('14:50 of 15:00')).toBeVisible();
+    await expect(page.getByText('14:50 of 15:00', { exact: true })).toBeVisible();
 
     const setElapsedSec = await startRecording(page);
     await setElapsedSec(25);
 
     await expect(page.getByRole('timer')).toBeHidden();
-    await expect(page.getByText('15:00 of 15:00')).toBeVisible();
+    await expect(page.getByText('15:00 of 15:00', { exact: true })).toBeVisible();
   },
 );
 

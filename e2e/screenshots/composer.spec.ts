@@ -107,6 +107,7 @@ test('a full memory from the Composer to the stamp', async ({ page, account }) =
   await addPhotos(page, 3);
   await addVideo(page, 5_000_000);
   await recordVoice(page, 161);
+  await expect(page.getByText('Recording added.')).toBeHidden();
   await captureWhenVisible(page, 'Draft saved', 'composer-full');
 
   const setElapsedSec = await startRecording(page);

@@ -5,6 +5,7 @@ import {
   addPhotos,
   addVideo,
   confirmSchedule,
+  fillMemory,
   getButton,
   listDemoPhotos,
   openDraft,
@@ -88,4 +89,16 @@ test('a kept memory that loads slowly or not at all', async ({ page, account, se
   await openDraft(page);
   await expect(getButton(page, 'Try again')).toBeVisible();
   await capture(page, 'composer-load-error');
+});
+
+test('a birthday memory for someone without a birthday', async ({ page, account }) => {
+  await account.saveLovedOne();
+  await signIn(page, account);
+  await getButton(page, 'For a birthday').click();
+  await fillMemory(page);
+
+  await getButton(page, 'Schedule').click();
+
+  await expect(getButton(page, 'Add the birthday')).toBeVisible();
+  await capture(page, 'schedule-no-birthday');
 });

@@ -29,17 +29,22 @@ export function getBodyField(page: Page) {
   return page.getByRole('textbox', { name: 'Your words' });
 }
 
-/** Opens the Composer from Home and fills it in. */
-export async function writeMemory(
+/** Fills in the open Composer. */
+export async function fillMemory(
   page: Page,
   { recipient = 'Oma Lise', title = 'A year from now', body = 'I am thinking of you.' } = {},
 ) {
-  await getButton(page, 'New memory').click();
   await getButton(page, 'Choose who it’s for').click();
   await page.getByRole('radio', { name: recipient }).click();
   await getTitleField(page).fill(title);
   await getBodyField(page).fill(body);
   await getButton(page, 'Finish writing').click();
+}
+
+/** Opens the Composer from Home and fills it in. */
+export async function writeMemory(page: Page, content?: Parameters<typeof fillMemory>[1]) {
+  await getButton(page, 'New memory').click();
+  await fillMemory(page, content);
 }
 
 export async function openDraft(page: Page, title = 'A year from now') {

@@ -169,3 +169,11 @@ describe('editing a scheduled memory', () => {
     expect(await screen.findByRole('button', { name: 'Try again' })).toBeVisible();
   });
 });
+
+test('a draft that is gone leads back', async () => {
+  const { getCurrentRoute } = await renderScreen(ComposerScreen, { params: { draftId: 'gone' } });
+
+  await pressButton('Back to your memories');
+
+  expect(getCurrentRoute()?.name).toBe(PREVIOUS_ROUTE);
+});

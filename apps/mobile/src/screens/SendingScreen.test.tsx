@@ -124,6 +124,15 @@ test('an upload that failed in the background resumes on return to the app', asy
   await waitFor(() => expect(submits).toHaveLength(2));
 });
 
+test('a failed edit says that the changes are not in the memory', async () => {
+  const { submit, services } = await startSending();
+  act(() => getDraftStore(services, TEST_USER_ID).update(DRAFT.id, { serverState: 'scheduled' }));
+
+  await act(async () => submit.reject(new ApiError('offline')));
+
+  expect(await screen.findByText('Your changes aren’t in it yet')).toBeVisible();
+});
+
 test('a 402 opens the Store and keeps the draft', async () => {
   const { submit, getDraft, getCurrentRoute } = await startSending();
 

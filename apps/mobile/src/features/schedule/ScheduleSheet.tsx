@@ -10,6 +10,7 @@ import { useQuote, useScheduleOptions } from '../../api/schedule';
 import type { CreditKind, LovedOne, Memory, ScheduleOption } from '../../api/types';
 import { Button, Hint, Notice, RequestError, Sheet } from '../../components';
 import type { Schedule } from '../drafts/draft';
+import { BirthdayNotice } from './BirthdayNotice';
 import { CustomDateFields } from './CustomDateFields';
 import { describeRoute } from './describeSchedule';
 import { OptionGrid, OptionGridSkeleton } from './OptionGrid';
@@ -39,19 +40,20 @@ interface ScheduleSheetProps {
 interface ScheduleFormProps extends ScheduleSheetProps {
   lovedOne: LovedOne | undefined;
   onOpenStore(missingKind: CreditKind): void;
+  onEditLovedOne(): void;
 }
 
 function ScheduleForm(props: ScheduleFormProps): ReactElement {
-  const { lovedOneId, lovedOne, timeZone, movedMemory, onChange } = props;
+  const { lovedOneId, lovedOne, timeZone, movedMemory, occasion, onChange } = props;
   const { t } = useTranslation(['schedule', 'common']);
   const [isCustom, setIsCustom] = useState(false);
-  const [preferredKind, setPreferredKind] = useState(props.occasion);
+  const [preferredKind, setPreferredKind] = useState(occasion);
   const credits = useCredits();
   const optionsQuery = useScheduleOptions({ timeZone, lovedOneId });
 
   const options = optionsQuery.data?.options ?? [];
-  const defaultOption = options.find(({ kind }) => kind === props.occasion) ?? options[0];
-  const localDateTime = props.localDateTime ?? defaultOption?.localDateTime;
+  const occasionOption = options.find(({ kind }) => kind === occasion);
+  const localDateTime = props.localDateTime ?? (occasionOption ?? options[0])?.localDateTime;
   const schedule = localDateTime === undefined ? undefined : { localDateTime, timeZone };
   const quoteQuery = useQuote(schedule ? { ...schedule, memoryId: movedMemory?.id } : null);
 
@@ -85,6 +87,9 @@ function ScheduleForm(props: ScheduleFormProps): ReactElement {
 
   return (
     <>
+      {occasion && !occasionOption && lovedOne && !isCustom && (
+        <BirthdayNotice occasion={occasion} lovedOne={lovedOne} onEdit={props.onEditLovedOne} />
+      )}
       {isCustom ? (
         <CustomDateFields
           localDateTime={schedule.localDateTime}
@@ -155,6 +160,7 @@ export function ScheduleSheet(props: ScheduleSheetProps): ReactElement {
         {...props}
         lovedOne={lovedOne}
         onOpenStore={(missingKind) => navigation.navigate('StoreModal', { missingKind })}
+        onEditLovedOne={() => navigation.navigate('LovedOneEdit', { lovedOneId: props.lovedOneId })}
       />
     </Sheet>
   );

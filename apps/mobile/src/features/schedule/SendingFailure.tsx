@@ -7,7 +7,7 @@ import { getErrorText } from '../../api/errorText';
 import { isApiError, isTransientError } from '../../api/errors';
 import { Button, Text } from '../../components';
 import { detachDraft, omitMedia } from '../drafts/draft';
-import { useDraftStore } from '../drafts/useDraftStore';
+import { useDraftField, useDraftStore } from '../drafts/useDraftStore';
 import { DraftScheduleSheet } from './DraftScheduleSheet';
 import { SendingStatus } from './SendingStatus';
 import { MissingMediaError } from './submitDraft';
@@ -29,6 +29,7 @@ export function SendingFailure({ draftId, error, onRetry }: SendingFailureProps)
   const { t } = useTranslation(['schedule', 'common', 'drafts']);
   const navigation = useNavigation();
   const store = useDraftStore();
+  const isEdit = useDraftField(draftId, 'serverState') === 'scheduled';
   const isDateRefused = isApiError(error, 'date_too_soon', 'date_too_far');
   const isCreditMissing = isApiError(error, 'credit_required');
   const [isSheetOpen, setIsSheetOpen] = useState(isCreditMissing);
@@ -98,7 +99,7 @@ export function SendingFailure({ draftId, error, onRetry }: SendingFailureProps)
       };
     }
     return {
-      title: t('sending.failedTitle'),
+      title: t(isEdit ? 'sending.editFailedTitle' : 'sending.failedTitle'),
       message: getErrorText(error),
       action: { label: t('common:retry'), onPress: onRetry },
     };

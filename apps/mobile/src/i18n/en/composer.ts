@@ -60,7 +60,7 @@ export const composer = {
     open: 'Photo {{position}} of {{total}}',
     remove: 'Remove photo {{position}}',
     removed: 'Photo removed.',
-    reorderHint: 'Touch and hold a photo to move it.',
+    reorderHint: 'Hold a photo to move it.',
     moveTitle: 'Move photo {{position}}',
     moveFirst: 'Move to the start',
     moveEarlier: 'Move earlier',
