@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { renderWithProviders } from '../../../test/render';
+import { Button } from '../../components';
 import type { AudioPlayer, Playback } from '../../services';
 import { VoicePlayer } from './VoicePlayer';
 
@@ -8,13 +10,20 @@ function createPlayback() {
   return { pause: jest.fn(), resume: jest.fn(), seek: jest.fn(), stop: jest.fn() };
 }
 
-async function startPlaying(play: AudioPlayer['play']) {
-  await renderWithProviders(
-    <VoicePlayer uri="file:///a.m4a" durationSec={15} label="recording 1" />,
-    {
-      services: { audioPlayer: { play, stop: jest.fn() } },
-    },
+function PlayerScreen() {
+  const navigation = useNavigation();
+  return (
+    <>
+      <VoicePlayer uri="file:///a.m4a" durationSec={15} label="recording 1" />
+      <Button label="Edit" onPress={() => navigation.navigate('Composer')} />
+    </>
   );
+}
+
+async function startPlaying(play: AudioPlayer['play']) {
+  await renderWithProviders(<PlayerScreen />, {
+    services: { audioPlayer: { play, stop: jest.fn() } },
+  });
   await act(async () => {
     fireEvent.press(screen.getByRole('button', { name: 'Play recording 1' }));
   });
@@ -41,6 +50,15 @@ test('a recording that finishes loading after unmount is stopped', async () => {
   await screen.unmountAsync();
   finishLoading(playback);
   await new Promise<void>((resolve) => setImmediate(resolve));
+
+  expect(playback.stop).toHaveBeenCalledTimes(1);
+});
+
+test('a recording stops when another screen covers it', async () => {
+  const playback = createPlayback();
+  await startPlaying(async () => playback);
+
+  await fireEventAsync.press(screen.getByRole('button', { name: 'Edit' }));
 
   expect(playback.stop).toHaveBeenCalledTimes(1);
 });
