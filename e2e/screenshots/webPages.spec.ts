@@ -44,7 +44,7 @@ test('a memory and its reply', async ({ page, server, account }) => {
   await capturePrint(page, 'memory');
 
   await page.getByRole('link', { name: 'Photo 2' }).click();
-  await capture(page, 'web-lightbox');
+  await captureWebPage(page, 'lightbox');
   await page.keyboard.press('Escape');
 
   await page.getByLabel('Your note').fill('I still have the boots.\nThank you, Mama.');
