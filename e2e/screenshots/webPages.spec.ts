@@ -36,16 +36,20 @@ async function capturePrint(page: Page, name: string) {
   await page.emulateMedia({ media: null });
 }
 
+test('the lightbox', async ({ page, server, account }) => {
+  await page.goto(await deliverLetter(server, account, { files: await readEveryKindOfFile() }));
+  await page.getByRole('link', { name: 'Photo 2' }).click();
+  // A fixed body limits the full-page capture to the viewport, which the lightbox covers.
+  await page.evaluate(() => document.body.style.setProperty('position', 'fixed'));
+  await captureWebPage(page, 'lightbox');
+});
+
 test('a memory and its reply', async ({ page, server, account }) => {
   await page.goto(await deliverLetter(server, account, { files: await readEveryKindOfFile() }));
   await page.getByRole('slider').fill('5');
   await page.getByRole('radio', { name: 'Love' }).check();
   await captureWebPage(page, 'memory');
   await capturePrint(page, 'memory');
-
-  await page.getByRole('link', { name: 'Photo 2' }).click();
-  await captureWebPage(page, 'lightbox');
-  await page.keyboard.press('Escape');
 
   await page.getByLabel('Your note').fill('I still have the boots.\nThank you, Mama.');
   await page.getByRole('button', { name: 'Send reply' }).click();
