@@ -39,8 +39,10 @@ async function capturePrint(page: Page, name: string) {
 test('the lightbox', async ({ page, server, account }) => {
   await page.goto(await deliverLetter(server, account, { files: await readEveryKindOfFile() }));
   await page.getByRole('link', { name: 'Photo 2' }).click();
-  // A fixed body limits the full-page capture to the viewport, which the lightbox covers.
-  await page.evaluate(() => document.body.style.setProperty('position', 'fixed'));
+  // Without the content behind the lightbox, the full-page capture has the viewport's size.
+  await page
+    .locator('body :not(dialog, dialog *, :has(dialog), svg, svg *)')
+    .evaluateAll((elements) => elements.forEach(({ style }) => (style.display = 'none')));
   await captureWebPage(page, 'lightbox');
 });
 
