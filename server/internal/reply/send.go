@@ -132,14 +132,12 @@ func getSameReplyID(ctx context.Context, queries *db.Queries, memoryID uuid.UUID
 }
 
 func buildEmail(title string, author Author, content Content) message.Email {
-	paragraphs := []string{author.Name + " has answered your memory “" + title + "”:"}
-	lines := strings.TrimSpace(content.Reaction + " " + content.Note)
-	paragraphs = append(paragraphs, strings.FieldsFunc(lines, func(character rune) bool { return character == '\n' })...)
 	return message.Email{
 		Subject:    author.Name + " replied to your memory",
 		Eyebrow:    "A reply",
 		Heading:    author.Name + " wrote back",
-		Paragraphs: paragraphs,
+		Paragraphs: []string{author.Name + " has answered your memory “" + title + "”:"},
+		Quote:      strings.TrimSpace(content.Reaction + " " + content.Note),
 		Footnotes: []string{
 			"The reply is kept with the memory in the Yearpost app. You can switch these emails off in Settings.",
 		},
