@@ -45,12 +45,12 @@ func New(deps *platform.Dependencies) (*App, error) {
 	return &App{Handler: router, deps: deps, hub: hub}, nil
 }
 
-// Start applies the current time zone rules to pending memories and begins the job workers.
-// They run until Stop, even if ctx ends first.
+// Start applies the current time zone rules to the memories that are due soon, and begins the job
+// workers. They run until Stop, even if ctx ends first.
 func (a *App) Start(ctx context.Context) error {
 	// A failure leaves some memories on their former instant, which is no reason to deliver none.
-	if err := memory.New(a.deps).ResolvePendingSchedules(ctx); err != nil {
-		a.deps.Logger.Error("resolving pending schedules failed", "error", err)
+	if err := memory.New(a.deps).ResolveImminentSchedules(ctx); err != nil {
+		a.deps.Logger.Error("resolving imminent schedules failed", "error", err)
 	}
 	if err := a.deps.Jobs.Start(context.WithoutCancel(ctx)); err != nil {
 		return fmt.Errorf("start the job workers: %w", err)

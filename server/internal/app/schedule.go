@@ -7,13 +7,15 @@ import (
 	"time"
 
 	"github.com/robfig/cron/v3"
+
+	"yearpost.app/server/internal/memory"
 )
 
 // taskTimeout ends a run that hangs, for example on a dead database connection, because runs of one
 // task never overlap. Tasks commit in batches, so the next run continues the work.
 const taskTimeout = 10 * time.Minute
 
-// StartSchedule runs the scheduler pass and the maintenance now, and then periodically until Stop.
+// StartSchedule runs each periodic task now, and then at its interval until Stop.
 // Tests call RunPass and RunMaintenance instead.
 func (a *App) StartSchedule(ctx context.Context) error {
 	tasks := []struct {
@@ -23,6 +25,7 @@ func (a *App) StartSchedule(ctx context.Context) error {
 	}{
 		{"scheduler pass", "* * * * *", a.RunPass},
 		{"maintenance", "@every 5m", a.RunMaintenance},
+		{"time zone rules", "@every 24h", memory.New(a.deps).ResolvePendingSchedules},
 	}
 	ctx, cancel := context.WithCancel(context.WithoutCancel(ctx))
 	scheduler := cron.New(cron.WithChain(cron.SkipIfStillRunning(cron.DiscardLogger)))

@@ -52,10 +52,7 @@ func (h *handlers) serveExport(c *gin.Context) error {
 	if err != nil {
 		return problem.MapNoRows(err, "user")
 	}
-	zone, err := schedule.LoadZone(user.TimeZone)
-	if err != nil {
-		return err
-	}
+	zone := schedule.LoadStoredZone(user.TimeZone)
 	now := h.deps.Clock.Now().In(zone)
 	return h.streamArchive(c, "Yearpost memories "+now.Format(time.DateOnly), func(writer *archive.Writer) error {
 		if err := h.addAccount(c, writer, user, now); err != nil {
