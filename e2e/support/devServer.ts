@@ -93,7 +93,7 @@ export class DevServer {
     const response = await fetch(this.url + route, {
       method,
       headers: { 'Content-Type': 'application/json', ...headers },
-      body: body instanceof Uint8Array || body === undefined ? body : JSON.stringify(body),
+      body: body instanceof Uint8Array ? new Uint8Array(body) : JSON.stringify(body),
     });
     if (!response.ok) {
       throw new Error(`${method} ${route} answered ${response.status}: ${await response.text()}`);

@@ -3,7 +3,8 @@ import { buildJpeg, buildJpegWithLocation } from '../../test/media/jpeg';
 import { buildBox, buildMp4 } from '../../test/media/mp4';
 import { ChunkStore, DRAFT_DIRECTORY, importBytes, uploadTo } from '../../test/media/upload';
 import { createMemoryServices, type MemoryServices } from '../../test/services';
-import { importPicked, MAX_VIDEO_BYTES, toDeclarations, type LocalMedia } from '.';
+import { importPicked, toDeclarations, type LocalMedia } from '.';
+import { MAX_VIDEO_BYTES } from './importMp4';
 import { findMissingMedia, listFiles, localMediaSchema, removeMedia } from './localMedia';
 
 const HEIC = joinParts([0, 0, 0, 24], 'ftypheic', LOCATION);
