@@ -7,6 +7,7 @@ import type { IconName } from './Icon';
 import { IconWell } from './IconWell';
 import { Sky } from './Sky';
 import { Text } from './Text';
+import { useIsNarrow } from './useIsNarrow';
 
 interface EmptyStateProps {
   title: string;
@@ -25,9 +26,14 @@ export function EmptyState({
   tone,
   children,
 }: EmptyStateProps): ReactElement {
+  const isNarrow = useIsNarrow();
   return (
     <View style={styles.state}>
-      {icon ? <IconWell icon={icon} tone={tone} size={76} /> : <Sky variant="arch" />}
+      {icon ? (
+        <IconWell icon={icon} tone={tone} size={76} />
+      ) : (
+        <Sky variant="arch" style={isNarrow && styles.smallArch} />
+      )}
       <View style={styles.text}>
         <Text role="heading" variant="title" align="center">
           {title}
@@ -51,6 +57,7 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     paddingVertical: spacing.xl,
   },
+  smallArch: { width: 120, height: 120 },
   text: { gap: spacing.sm, width: '100%', maxWidth: 300 },
   actions: { alignSelf: 'stretch', gap: spacing.sm },
 });
