@@ -121,3 +121,19 @@ test('a link that is not loaded', async ({ page, server, account }) => {
     chooseMemoryAction(page, 'Share the link'),
   );
 });
+
+test('rescheduling, with the credit kept and with a swap', async ({ page, account }) => {
+  await account.buy('single');
+  await scheduleSampleMemory(account);
+  await signIn(page, account);
+  await openMemory(page);
+
+  await pressButton(page, 'Reschedule');
+  await page.getByRole('radio', { name: /^Next year/ }).click();
+  await expect(page.getByText('Monday, 10 January 2028')).toBeVisible();
+  await capture(page, 'memory-reschedule');
+
+  await page.getByRole('radio', { name: /^In 5 years/ }).click();
+  await expect(page.getByText(/short-range credit that it holds now comes back/)).toBeVisible();
+  await capture(page, 'memory-reschedule-swap');
+});

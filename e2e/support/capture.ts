@@ -48,6 +48,8 @@ async function applyVariant(page: Page, variant: Variant): Promise<() => Promise
   return async () => {
     await restoreText();
     await setFontScale(page, 1);
+    // A render during the next color scheme change would make the browser skip its change event.
+    await waitForLayout(page);
   };
 }
 
